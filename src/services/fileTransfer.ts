@@ -1,0 +1,11 @@
+export interface PickedFile {
+  sizeBytes: number;
+  readText(): Promise<string>;
+}
+
+/** The system file picker and share sheet. */
+export interface FileTransfer {
+  /** Resolves with null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  saveFile(fileName: string, text: string): Promise<void>;
+}

@@ -1,0 +1,5 @@
+export type HapticFeedback = 'light' | 'selection' | 'error';
+
+export interface Haptics {
+  playFeedback(feedback: HapticFeedback): void;
+}
