@@ -1,21 +1,33 @@
-import type { IsoDate } from '@/lib/dates/isoDate';
+import type { ReminderTarget } from '@/lib/reminders/reminderTarget';
 
 import type { Unsubscribe } from './lifecycle';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
-
-/** Identifies the checklist item that a reminder belongs to. */
-export interface ReminderTarget {
-  date: IsoDate;
-  itemKey: string;
-}
 
 export interface ReminderResponse {
   action: 'open' | 'markDone';
   target: ReminderTarget;
 }
 
+/** Text that the system shows outside a notification's content. */
+export interface NotifierLabels {
+  reminderChannel: string;
+  badgeChannel: string;
+  markDoneAction: string;
+}
+
+export interface Badge {
+  count: number;
+  /** The title of the notification that carries `count` on Android. */
+  summary: string;
+}
+
+export interface ScheduledBadge extends Badge {
+  fireAt: Date;
+}
+
 export interface Notifier {
+  setLabels(labels: NotifierLabels): Promise<void>;
   /** Resolves with `past`, and schedules nothing, when `fireAt` is not in the future. */
   schedule(
     id: string,
@@ -24,9 +36,14 @@ export interface Notifier {
     details: { body: string; target: ReminderTarget },
   ): Promise<'scheduled' | 'past'>;
   cancel(id: string): Promise<void>;
+  /** Removes a delivered reminder from the notification list. */
+  dismiss(id: string): Promise<void>;
+  /** Removes every pending and delivered notification, and clears the badge. */
   cancelAll(): Promise<void>;
   listPendingIds(): Promise<string[]>;
-  setBadge(count: number): Promise<void>;
+  listDeliveredIds(): Promise<string[]>;
+  /** Shows `badge` now, and replaces the changes that take effect while the app is closed. */
+  setBadge(badge: Badge, scheduledBadges: readonly ScheduledBadge[]): Promise<void>;
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   /** Reports the response that launched the app, if any, and every later one. */
