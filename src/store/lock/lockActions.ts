@@ -1,0 +1,15 @@
+import type { AppContext } from '../appContext';
+import type { LockState } from './lockState';
+
+export function updateLockState({ store }: AppContext, changes: Partial<LockState>): void {
+  store.setState(({ lock }) => ({ lock: { ...lock, ...changes } }));
+}
+
+/** Does nothing unless a passcode is set. */
+export function lockApp(app: AppContext): void {
+  if (app.store.getState().lock.passcodeStatus === 'on') updateLockState(app, { isLocked: true });
+}
+
+export function unlockApp(app: AppContext): void {
+  updateLockState(app, { isLocked: false, isContentMounted: true });
+}
