@@ -1,0 +1,21 @@
+import { coversLanguage, getDefaultFontId, type FontId } from '@/lib/settings/fontCoverage';
+import { resolveLanguage, type LanguageSetting } from '@/lib/settings/languages';
+
+import type { AppContext } from './appContext';
+import { updateSettings } from './dataActions';
+
+/** Also replaces a font that does not cover the new language with that language's default. */
+export function setLanguage(app: AppContext, setting: LanguageSetting): void {
+  const { data, deviceLocale } = app.store.getState();
+  const language = resolveLanguage(setting, deviceLocale.languageTags);
+  const { fontId } = data.settings;
+  updateSettings(app, {
+    language: setting,
+    fontId: coversLanguage(fontId, language) ? fontId : getDefaultFontId(language),
+  });
+}
+
+/** Also turns handwriting on, because the choice would otherwise have no visible effect. */
+export function setFont(app: AppContext, fontId: FontId): void {
+  updateSettings(app, { fontId, handwritingOn: true });
+}
