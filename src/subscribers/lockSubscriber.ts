@@ -48,8 +48,6 @@ export function startLockSubscriber(app: AppContext): Subscriber {
     // The Keychain rejects a background launch's read until the device's first unlock.
     if (passcodeStatus === 'unreadable') lastRead = loadPasscode(app);
     if (lockoutRemainingSeconds > 0) refreshCountdown();
-    // The setting belongs to the Android activity, which can be newer than this runtime.
-    applyPreviewPrivacy();
   }
 
   function handleStatus(status: LifecycleStatus): void {

@@ -2,11 +2,15 @@ import type { SecureStorage } from '@/services/secureStorage';
 
 type Operation = keyof SecureStorage;
 
+/** The keys that expo-secure-store accepts. */
+const VALID_KEY = /^[\w.-]+$/;
+
 export function createFakeSecureStorage() {
   const values = new Map<string, string>();
   let failingOperations: readonly Operation[] = [];
 
-  function throwIfFailing(operation: Operation, key: string): void {
+  function assertCallSucceeds(operation: Operation, key: string): void {
+    if (!VALID_KEY.test(key)) throw new Error(`Secure storage key is invalid: key=${key}`);
     if (failingOperations.includes(operation)) {
       throw new Error(`Secure storage failed: operation=${operation} key=${key}`);
     }
@@ -15,15 +19,15 @@ export function createFakeSecureStorage() {
   return {
     values,
     async getValue(key: string) {
-      throwIfFailing('getValue', key);
+      assertCallSucceeds('getValue', key);
       return values.get(key) ?? null;
     },
     async setValue(key: string, value: string) {
-      throwIfFailing('setValue', key);
+      assertCallSucceeds('setValue', key);
       values.set(key, value);
     },
     async removeValue(key: string) {
-      throwIfFailing('removeValue', key);
+      assertCallSucceeds('removeValue', key);
       values.delete(key);
     },
     /** Makes `operations` reject until the next call. */
