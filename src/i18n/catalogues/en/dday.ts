@@ -1,1 +1,32 @@
-export const dday = {} as const;
+export const dday = {
+  title: 'D-Day',
+  emptyTitle: 'Count days from a date',
+  emptyMessage: 'See how long it’s been, and when day 100 and day 1000 come round.',
+  newCounter: 'New counter',
+  editCounter: 'Edit counter',
+  since: 'Since {{date}}',
+  starts: 'Starts {{date}}',
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  nextMilestone_one: '{{count}} day · {{date}}',
+  nextMilestone_other: '{{count}} days · {{date}}',
+  inDays_one: 'in {{count}} day',
+  inDays_other: 'in {{count}} days',
+  milestones: 'Milestones',
+  showEarlier: 'Show earlier milestones',
+  milestoneLabels: {
+    reached: '{{milestone}}, {{date}}, reached',
+    next: '{{milestone}}, {{date}}, next milestone',
+    upcoming: '{{milestone}}, {{date}}',
+  },
+  titleLabel: 'Title',
+  titlePlaceholder: 'What are you counting?',
+  titleErrors: {
+    empty: 'Enter a title.',
+    tooLong: 'Use {{maxLength}} characters or fewer.',
+  },
+  startDate: 'Start date',
+  startDateFooter: 'The start date counts as day 1. Choose a future date to count down to it.',
+  deleteCounter: 'Delete counter',
+  deleted: 'Deleted “{{title}}”',
+} as const;

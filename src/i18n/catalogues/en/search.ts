@@ -1,1 +1,11 @@
-export const search = {} as const;
+export const search = {
+  title: 'Search',
+  placeholder: 'Search titles and notes',
+  promptTitle: 'Find anything you jotted down',
+  promptMessage: 'Search the titles and notes of every task, past and upcoming.',
+  noResultsTitle: 'No results for “{{query}}”',
+  noResultsMessage: 'Check the spelling or try fewer words.',
+  resultCount_one: '{{formattedCount}} result',
+  resultCount_other: '{{formattedCount}} results',
+  resultHint: 'Opens this day on the calendar',
+} as const;
