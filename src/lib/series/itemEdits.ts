@@ -1,9 +1,9 @@
 import type { IsoDate } from '@/lib/dates/isoDate';
 import type { AppData, EditContext, Task } from '@/lib/model/types';
 import { isOccurrenceDate } from '@/lib/recurrence/occurrenceDates';
+import { isComputedOccurrence } from '@/lib/tasks/checklist';
 import { hasSameContent } from '@/lib/tasks/taskContent';
 import { changeTasks, moveTasks } from '@/lib/tasks/taskEdits';
-import { listTasksOnDate } from '@/lib/tasks/taskIndex';
 
 import {
   addException,
@@ -17,11 +17,10 @@ export const SERIES_SCOPES = ['occurrence', 'following', 'all'] as const;
 export type SeriesScope = (typeof SERIES_SCOPES)[number];
 
 /** Sets `updatedAt`, and gives a computed occurrence an id of its own. */
-export function toStoredTask(data: AppData, item: Task, { now, createId }: EditContext): Task {
-  const isStored = listTasksOnDate(data.tasks, item.date).some((task) => task.id === item.id);
-  return isStored
-    ? { ...item, updatedAt: now }
-    : { ...item, id: createId(), createdAt: now, updatedAt: now };
+export function toStoredTask(item: Task, { now, createId }: EditContext): Task {
+  return isComputedOccurrence(item)
+    ? { ...item, id: createId(), createdAt: now, updatedAt: now }
+    : { ...item, updatedAt: now };
 }
 
 /** Stores `item` on its date. An open occurrence that equals its series is computed instead. */
@@ -31,7 +30,7 @@ export function putItem(data: AppData, item: Task, context: EditContext): AppDat
     series && !item.done && hasSameContent(item, series) && isOccurrenceDate(series, item.date);
   return changeTasks(
     data,
-    isComputable ? { remove: [item] } : { put: [toStoredTask(data, item, context)] },
+    isComputable ? { remove: [item] } : { put: [toStoredTask(item, context)] },
   );
 }
 
@@ -52,7 +51,7 @@ export function moveItemToDate(
   date: IsoDate,
   context: EditContext,
 ): AppData {
-  const task = toStoredTask(data, item, context);
+  const task = toStoredTask(item, context);
   return moveTasks(removeItem(data, item, 'occurrence'), [task], date, context);
 }
 

@@ -21,6 +21,10 @@ function getOccurrenceKey(seriesId: string, date: IsoDate): string {
   return `${seriesId}@${date}`;
 }
 
+export function isComputedOccurrence(item: Task): boolean {
+  return item.seriesId !== null && item.id === getItemKey(item);
+}
+
 export function countOpenTasks(items: readonly Task[]): number {
   return sumBy(items, (item) => (item.done ? 0 : 1));
 }

@@ -14,6 +14,8 @@ export const task = {
       following: 'Deleted “{{title}}” and its later repeats',
       all: 'Deleted “{{title}}” and all its repeats',
     },
+    saved: 'Saved “{{title}}”',
+    nextOccurrence: 'It next comes up on {{date}}.',
     pastReminder: 'The reminder time has passed, so you won’t be reminded.',
     pastReminders_one: '{{count}} reminder is in the past and won’t go off.',
     pastReminders_other: '{{count}} reminders are in the past and won’t go off.',
