@@ -39,7 +39,7 @@ export function createFakeNotifier(
   const listPending = () => listNotifications().filter((notification) => !isDue(notification));
   const listDelivered = () => listNotifications().filter(isDue);
 
-  const notifier: Notifier = {
+  return {
     async setLabels(nextLabels) {
       labels = nextLabels;
     },
@@ -72,10 +72,7 @@ export function createFakeNotifier(
       return permission;
     },
     subscribeToResponses: responses.subscribe,
-  };
 
-  return {
-    ...notifier,
     /** Ordered by `fireAt`. */
     get pending() {
       return listPending();
@@ -101,5 +98,5 @@ export function createFakeNotifier(
       promptResult = result;
     },
     emitResponse: responses.emit,
-  };
+  } satisfies Notifier & Record<string, unknown>;
 }

@@ -4,13 +4,9 @@ import type { ReminderOffsetMin } from '@/lib/model/types';
 
 /** The time that an all-day task's reminder offset counts back from. */
 export const ALL_DAY_REMINDER_TIME: ClockTime = '09:00';
+export const MINUTES_PER_DAY = 1440;
 
-const MINUTES_PER_DAY = 1440;
 const MS_PER_MINUTE = 60_000;
-
-export function countOffsetDays(offsetMin: number): number {
-  return Math.floor(offsetMin / MINUTES_PER_DAY);
-}
 
 /**
  * Whole days of `offsetMin` keep the wall-clock time across a daylight-saving change; the remaining
@@ -21,7 +17,7 @@ export function getReminderInstant(
   time: ClockTime | null,
   offsetMin: ReminderOffsetMin,
 ): Date {
-  const reminderDate = addDays(date, -countOffsetDays(offsetMin));
+  const reminderDate = addDays(date, -Math.floor(offsetMin / MINUTES_PER_DAY));
   const instant = toLocalInstant(reminderDate, time ?? ALL_DAY_REMINDER_TIME);
   return new Date(instant.getTime() - (offsetMin % MINUTES_PER_DAY) * MS_PER_MINUTE);
 }

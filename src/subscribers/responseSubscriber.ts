@@ -1,0 +1,64 @@
+import type { IsoDate } from '@/lib/dates/isoDate';
+import { getLocalDate } from '@/lib/dates/wallClock';
+import type { ReminderTarget } from '@/lib/reminders/reminderTarget';
+import { findChecklistItem } from '@/lib/tasks/checklist';
+import { WIDGET_URL } from '@/lib/widgets/widgetUrl';
+import type { ReminderResponse } from '@/services/notifier';
+import type { AppContext } from '@/store/appContext';
+import { openCalendarOnDate } from '@/store/calendarActions';
+import { setItemDone } from '@/store/taskActions';
+
+import type { Subscriber } from './subscriber';
+
+function markTargetDone(app: AppContext, { date, itemKey }: ReminderTarget): void {
+  const item = findChecklistItem(app.store.getState().data, date, itemKey);
+  if (item && !item.done) setItemDone(app, item, true);
+}
+
+/**
+ * Handles taps on reminders and widgets. They can arrive before the launch has finished, so "Mark
+ * as done" waits for the data, and opening a day also waits for the unlock.
+ */
+export function startResponseSubscriber(app: AppContext): Subscriber {
+  const { clock, lifecycle, notifier } = app.services;
+  const pendingDoneTargets: ReminderTarget[] = [];
+  let pendingDate: IsoDate | null = null;
+
+  // Each request is dequeued before its action runs, because the action calls this function again.
+  function applyPendingRequests(): void {
+    const { loadStatus, lifecycleStatus, lock } = app.store.getState();
+    if (loadStatus !== 'ready') return;
+    for (const target of pendingDoneTargets.splice(0)) markTargetDone(app, target);
+
+    // Until the app is active, `isLocked` does not yet reflect the time spent in the background.
+    if (pendingDate === null || lifecycleStatus !== 'active' || lock.isLocked) return;
+    const date = pendingDate;
+    pendingDate = null;
+    openCalendarOnDate(app, date);
+  }
+
+  function handleResponse({ action, target }: ReminderResponse): void {
+    if (action === 'markDone') pendingDoneTargets.push(target);
+    // "Mark as done" shows its result, unless that would interrupt an open form or sheet.
+    if (action === 'open' || app.store.getState().openEditorCount === 0) pendingDate = target.date;
+    applyPendingRequests();
+  }
+
+  function handleUrl(url: string): void {
+    if (url !== WIDGET_URL) return;
+    pendingDate = getLocalDate(clock.getNow());
+    applyPendingRequests();
+  }
+
+  const unsubscribeFromStore = app.store.subscribe(applyPendingRequests);
+  const unsubscribeFromUrls = lifecycle.subscribeToUrls(handleUrl);
+  const unsubscribeFromResponses = notifier.subscribeToResponses(handleResponse);
+
+  return {
+    stop() {
+      unsubscribeFromStore();
+      unsubscribeFromUrls();
+      unsubscribeFromResponses();
+    },
+  };
+}
