@@ -1,0 +1,76 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { createFileTransfer, deleteTransferCopy } from '../fileTransfer';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const fileTransfer = createFileTransfer();
+
+/** Makes the picker return a cached copy with `text`, and no size. */
+function mockPickedFile(text: string): File {
+  const file = new File(Paths.cache, 'picked.json');
+  file.write(text);
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: file.uri, name: 'picked.json', lastModified: 0 }],
+  });
+  return file;
+}
+
+function getLastSharedFile(): File {
+  const [uri] = jest.mocked(shareAsync).mock.lastCall;
+  return new File(uri);
+}
+
+it('resolves with null when the user cancels the picker', async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await fileTransfer.pickFile()).toBeNull();
+});
+
+it('reports the size in bytes when the picker omits it', async () => {
+  mockPickedFile('"우유"');
+
+  expect(await fileTransfer.pickFile()).toMatchObject({ sizeBytes: 8 });
+});
+
+it('reads the text of the picked file', async () => {
+  mockPickedFile('"우유"');
+
+  const pickedFile = await fileTransfer.pickFile();
+
+  expect(await pickedFile?.readText()).toBe('"우유"');
+});
+
+it("leaves no copy in the picker's directory", async () => {
+  const pickerCopy = mockPickedFile('{}');
+
+  await fileTransfer.pickFile();
+
+  expect(pickerCopy.exists).toBe(false);
+});
+
+it('shares a file with the given name and text', async () => {
+  await fileTransfer.saveFile('backup.json', '{"title":"Milk"}');
+
+  const file = getLastSharedFile();
+  expect([file.name, await file.text()]).toEqual(['backup.json', '{"title":"Milk"}']);
+});
+
+it('saves the same file name twice', async () => {
+  await fileTransfer.saveFile('backup.json', 'first');
+  await fileTransfer.saveFile('backup.json', 'second');
+
+  expect(await getLastSharedFile().text()).toBe('second');
+});
+
+it('deletes the shared copy in deleteTransferCopy', async () => {
+  await fileTransfer.saveFile('backup.json', '{}');
+
+  deleteTransferCopy();
+
+  expect(getLastSharedFile().exists).toBe(false);
+});

@@ -1,0 +1,10 @@
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+
+import type { Cryptography } from '@/services/cryptography';
+
+export function createCryptography(): Cryptography {
+  return {
+    createUuid: randomUUID,
+    computeSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+  };
+}
