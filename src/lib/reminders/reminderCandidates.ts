@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { addDays, getMonth, toEpochDay, type IsoDate } from '@/lib/dates/isoDate';
 import { parseClockTime, type ClockTime } from '@/lib/dates/wallClock';
 import { memoizeByReference } from '@/lib/memoizeByReference';
@@ -7,6 +9,9 @@ import { createComputedOccurrence, type ChecklistData } from '@/lib/tasks/checkl
 import { listPartitionTasks, listTasksOnDate } from '@/lib/tasks/taskIndex';
 
 import { ALL_DAY_REMINDER_TIME, MINUTES_PER_DAY } from './reminderTime';
+
+/** Each lunar year needs an astronomical computation, and 60 of them would delay every launch. */
+const MAX_LUNAR_OCCURRENCE_COUNT = 5;
 
 /** An open checklist item that has a reminder, possibly in the past. */
 export interface ReminderCandidate {
@@ -41,25 +46,38 @@ const getStoredSeriesIds = memoizeByReference(
   (dayTasks: readonly Task[]) => new Set(dayTasks.map((task) => task.seriesId)),
 );
 
+const getCandidateFinder = memoizeByReference((series: Series) =>
+  memoize((onOrAfter: IsoDate) => {
+    if (series.reminderOffsetMin === null) return null;
+    const date = findNextOccurrenceDate(series, onOrAfter);
+    if (date === null) return null;
+    return createCandidate(createComputedOccurrence(series, date), series.reminderOffsetMin);
+  }),
+);
+
 /** Skips stored occurrences: their month partition supplies them. */
 function* generateSeriesCandidates(
   series: Series,
   tasks: TaskIndex,
   startDate: IsoDate,
 ): Generator<ReminderCandidate> {
-  if (series.reminderOffsetMin === null) return;
-  let date = findNextOccurrenceDate(series, startDate);
-  while (date !== null) {
+  const findCandidate = getCandidateFinder(series);
+  const isLunar = series.rule === 'yearly' && series.calendarSystem !== 'gregorian';
+  let remainingCount = isLunar ? MAX_LUNAR_OCCURRENCE_COUNT : Infinity;
+  let candidate = findCandidate(startDate);
+  while (candidate !== null && remainingCount > 0) {
+    const { date } = candidate.item;
     if (!getStoredSeriesIds(listTasksOnDate(tasks, date)).has(series.id)) {
-      yield createCandidate(createComputedOccurrence(series, date), series.reminderOffsetMin);
+      yield candidate;
+      remainingCount -= 1;
     }
-    date = findNextOccurrenceDate(series, addDays(date, 1));
+    candidate = findCandidate(addDays(date, 1));
   }
 }
 
 /**
  * Returns one iterator per month partition and per series, each in ascending `wallClockMinute`.
- * Together they cover every item dated `startDate` or later.
+ * They skip the months and occurrences before `startDate`.
  */
 export function createCandidateIterators(
   data: ChecklistData,

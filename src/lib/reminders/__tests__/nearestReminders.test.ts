@@ -50,6 +50,13 @@ describe('listNearestReminders', () => {
     expect([dates.length, dates[0], dates.at(-1)]).toEqual([60, '2027-01-11', '2027-03-11']);
   });
 
+  it('stops a lunar series at five occurrences', () => {
+    const series = [
+      buildSeries({ rule: 'yearly', calendarSystem: 'korean', reminderOffsetMin: 0 }),
+    ];
+    expect(listDates({ series })).toHaveLength(5);
+  });
+
   describe('with a weekly series until 2027-01-25', () => {
     const weekly = buildSeries({ until: '2027-01-25', reminderOffsetMin: 0 });
     const occurrence = buildTask({ seriesId: weekly.id, date: '2027-01-18', reminderOffsetMin: 0 });
