@@ -2,10 +2,9 @@ import { hasSameBackupContent, hasSameRecords } from '@/lib/backup/backupContent
 import type { DataSummary } from '@/lib/backup/dataSummary';
 import type { AppData } from '@/lib/model/types';
 import type { BackupTarget } from '@/lib/settings/settings';
-import type { BackupStoreFailure } from '@/services/backupStore';
 import type { Commit } from '@/storage/commits';
 
-export type BackupFailure = BackupStoreFailure | 'tooLarge';
+import type { BackupFailure } from './backupResult';
 
 export interface BackupState {
   /** Not stored: a failed automatic backup is still due at the next launch, which repeats it. */

@@ -1,0 +1,147 @@
+import { attemptAsync } from 'es-toolkit';
+
+import { hasRecords } from '@/lib/backup/backupContent';
+import type { ProgressListener } from '@/lib/backup/progress';
+import { serializeBackup } from '@/lib/backup/serializeBackup';
+import { getLocalDate, type Timestamp } from '@/lib/dates/wallClock';
+import type { AppData } from '@/lib/model/types';
+import type { BackupTarget } from '@/lib/settings/settings';
+
+import type { AppContext } from '../appContext';
+import type { AppState } from '../appState';
+import { updateSettings } from '../dataActions';
+import { formatBackupFileName, type BackupKind } from './backupFileName';
+import { CANCELLED, catchFailure, SUCCEEDED, type BackupResult } from './backupResult';
+import { selectIsBackedUp, type BackupState } from './backupState';
+import { ensureSignedIn, getBackupStore, resolveBackupTarget } from './backupTargets';
+import { pruneAutomaticBackups } from './cloudBackups';
+import { getInstallationId } from './installationId';
+
+function updateBackupState({ store }: AppContext, changes: Partial<BackupState>): void {
+  store.setState(({ backup }) => ({ backup: { ...backup, ...changes } }));
+}
+
+function setLastFailure(app: AppContext, lastFailure: BackupState['lastFailure']): void {
+  updateBackupState(app, { lastFailure, hasLastBackupFailed: lastFailure !== null });
+}
+
+function getGeneration({ repository }: AppContext): Promise<string> {
+  return repository.runExclusive((storage) => storage.getGeneration());
+}
+
+function recordBackup(
+  app: AppContext,
+  backupTarget: BackupTarget,
+  backedUpData: AppData,
+  lastBackupAt: Timestamp,
+): void {
+  const { settings } = app.store.getState().data;
+  const isFirstBackup = settings.lastBackupAt === null;
+  const autoBackupOn = settings.autoBackupOn || isFirstBackup;
+  updateSettings(app, { lastBackupAt, backupTarget, autoBackupOn });
+  updateBackupState(app, { backedUpData });
+  setLastFailure(app, null);
+}
+
+async function uploadBackup(
+  app: AppContext,
+  target: BackupTarget,
+  kind: BackupKind,
+  generation: string,
+): Promise<BackupResult> {
+  const { services, store } = app;
+  const backupStore = getBackupStore(services, target);
+  if (kind === 'manual') {
+    if (!(await ensureSignedIn(backupStore))) return CANCELLED;
+  } else if (!(await backupStore.isSignedIn())) {
+    return { status: 'failed', failure: 'signIn' };
+  }
+
+  const installationId = await getInstallationId(services, generation);
+  const origin = { kind, deviceType: services.device.type, installationId };
+  const { data } = store.getState();
+  const createdAt = services.clock.getNow().toISOString();
+  const json = await serializeBackup(data, createdAt, (backupProgress) =>
+    updateBackupState(app, { backupProgress }),
+  );
+  if (await isErased(app, generation)) return CANCELLED;
+  updateBackupState(app, { backupProgress: 1 });
+  const { id } = await backupStore.put(json, formatBackupFileName(origin, createdAt));
+  if (await isErased(app, generation)) return CANCELLED;
+
+  recordBackup(app, target, data, createdAt);
+  // If the pruning fails, the next automatic backup repeats it.
+  if (kind === 'automatic')
+    await attemptAsync(() => pruneAutomaticBackups(backupStore, installationId, id));
+  return SUCCEEDED;
+}
+
+/** True when the data of `generation` was erased. Its backup must then leave the state alone. */
+async function isErased(app: AppContext, generation: string): Promise<boolean> {
+  return (await getGeneration(app)) !== generation;
+}
+
+async function runBackup(
+  app: AppContext,
+  target: BackupTarget,
+  kind: BackupKind,
+): Promise<BackupResult> {
+  const { loadStatus, backup } = app.store.getState();
+  if (loadStatus !== 'ready' || backup.backupProgress !== null) return CANCELLED;
+  updateBackupState(app, { backupProgress: 0 });
+
+  const generation = await getGeneration(app);
+  const result = await catchFailure('unknown', () => uploadBackup(app, target, kind, generation));
+  if (result.status === 'failed' && !(await isErased(app, generation))) {
+    setLastFailure(app, { target, failure: result.failure });
+  }
+  updateBackupState(app, { backupProgress: null });
+  return result;
+}
+
+/** On success, `target` becomes the backup target, and a first backup turns daily backup on. */
+export function backUpNow(app: AppContext, target: BackupTarget): Promise<BackupResult> {
+  return runBackup(app, target, 'manual');
+}
+
+function isDailyBackupDue(state: AppState): boolean {
+  const { autoBackupOn, lastBackupAt } = state.data.settings;
+  if (!autoBackupOn || !hasRecords(state.data) || selectIsBackedUp(state)) return false;
+  return lastBackupAt === null || getLocalDate(new Date(lastBackupAt)) !== state.today;
+}
+
+/** Never shows a sign-in prompt. */
+export async function backUpIfDue(app: AppContext): Promise<void> {
+  const state = app.store.getState();
+  if (!isDailyBackupDue(state)) return;
+  const target = resolveBackupTarget(app.services, state.data.settings.backupTarget);
+  await runBackup(app, target, 'automatic');
+}
+
+export function enableDailyBackup(app: AppContext, target: BackupTarget): void {
+  const { backupTarget } = app.store.getState().data.settings;
+  if (target !== resolveBackupTarget(app.services, backupTarget)) {
+    // The last backup went to the other target, so one is due now.
+    updateSettings(app, { lastBackupAt: null });
+    updateBackupState(app, { backedUpData: null });
+  }
+  updateSettings(app, { autoBackupOn: true, backupTarget: target });
+}
+
+export function disableDailyBackup(app: AppContext): void {
+  updateSettings(app, { autoBackupOn: false });
+  setLastFailure(app, null);
+}
+
+/** Opens the share sheet. It does not report a cancellation, so `lastBackupAt` is not set. */
+export function saveBackupFile(
+  { services, store }: AppContext,
+  onProgress?: ProgressListener,
+): Promise<BackupResult> {
+  return catchFailure('fileTransfer', async () => {
+    const now = services.clock.getNow();
+    const json = await serializeBackup(store.getState().data, now.toISOString(), onProgress);
+    await services.fileTransfer.saveFile(`jotday-backup-${getLocalDate(now)}.json`, json);
+    return SUCCEEDED;
+  });
+}
