@@ -29,7 +29,7 @@ function createGlancePublisher(): WidgetPublisher {
   const glanceWidgets = requireGlanceWidgets();
   return {
     publishSnapshot: (snapshot) => glanceWidgets.writeSnapshot(JSON.stringify(snapshot)),
-    clearSnapshot: () => glanceWidgets.deleteSnapshot(),
+    clearSnapshot: () => glanceWidgets.writeSnapshot(null),
   };
 }
 
