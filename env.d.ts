@@ -1,0 +1,6 @@
+// expo-modules-core declares every environment variable as `any`.
+declare namespace NodeJS {
+  interface ProcessEnv {
+    [name: string]: string | undefined;
+  }
+}
