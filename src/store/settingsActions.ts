@@ -3,6 +3,7 @@ import { resolveLanguage, type LanguageSetting } from '@/lib/settings/languages'
 
 import type { AppContext } from './appContext';
 import { updateSettings } from './dataActions';
+import { requestNotificationPermission } from './notificationActions';
 
 /** Also replaces a font that does not cover the new language with that language's default. */
 export function setLanguage(app: AppContext, setting: LanguageSetting): void {
@@ -18,4 +19,10 @@ export function setLanguage(app: AppContext, setting: LanguageSetting): void {
 /** Also turns handwriting on, because the choice would otherwise have no visible effect. */
 export function setFont(app: AppContext, fontId: FontId): void {
   updateSettings(app, { fontId, handwritingOn: true });
+}
+
+/** Turning the badge on also requests notification permission, which setting a badge requires. */
+export async function setBadgeOn(app: AppContext, badgeOn: boolean): Promise<void> {
+  updateSettings(app, { badgeOn });
+  if (badgeOn) await requestNotificationPermission(app);
 }
