@@ -37,19 +37,18 @@ function createSaveToast(app: AppContext, edit: DraftEdit): Toast | null {
 function getSaveNotice({ store, services }: AppContext, edit: DraftEdit): Toast['detail'] {
   const state = store.getState();
   const { t, formatShortDate } = selectLocalization(state);
-  const series = findItemSeries(state.data, edit.item);
-  const exceptions = series?.exceptions ?? [];
-  const isSingleOccurrence = series !== null && edit.scope === 'occurrence';
+  const source = { item: edit.item, series: findItemSeries(state.data, edit.item) };
+  const isSingleOccurrence = source.series !== null && edit.scope === 'occurrence';
   const draft = isSingleOccurrence ? { ...edit.draft, recurrence: null } : edit.draft;
 
   if (draft.reminderOffsetMin !== null && reschedulesReminder(edit)) {
     const now = services.clock.getNow();
-    const { status } = previewReminder(draft, exceptions, draft.reminderOffsetMin, now);
-    if (status === 'past') return t('task.toast.pastReminder');
+    const { status } = previewReminder(source, draft, draft.reminderOffsetMin, now);
+    if (status === 'past') return t('task.reminder.past');
   }
 
   const isMovedToPast = draft.date !== edit.item.date && draft.date < state.today;
-  const nextDate = isMovedToPast ? findNextDraftDate(draft, exceptions, state.today) : null;
+  const nextDate = isMovedToPast ? findNextDraftDate(source, draft, state.today) : null;
   if (!nextDate) return undefined;
   return t('task.toast.nextOccurrence', { date: formatShortDate(nextDate, state.today) });
 }

@@ -38,7 +38,5 @@ export function getPastReminderNotice(
   ).length;
   if (count === 0) return undefined;
   const { t } = selectLocalization(store.getState());
-  return items.length === 1
-    ? t('task.toast.pastReminder')
-    : t('task.toast.pastReminders', { count });
+  return items.length === 1 ? t('task.reminder.past') : t('task.toast.pastReminders', { count });
 }

@@ -4,11 +4,12 @@ import { createSchedule } from '@/lib/recurrence/schedule';
 
 /**
  * Shifts the anchor and the exceptions so that the occurrence on `fromDate` falls on `toDate`.
- * `series` has no chosen weekdays, so each period has one date.
+ * A weekly result repeats on the weekday of `toDate` only.
  */
 export function shiftAnchor(series: Series, fromDate: IsoDate, toDate: IsoDate): Series {
   const previousSchedule = createSchedule(series);
-  const shiftedSchedule = createSchedule({ ...series, anchorDate: toDate });
+  const shiftedSeries = { ...series, anchorDate: toDate, weekdays: [] };
+  const shiftedSchedule = createSchedule(shiftedSeries);
   const getShiftedIndex = (date: IsoDate) =>
     previousSchedule.getPeriodIndex(date) - previousSchedule.getPeriodIndex(fromDate);
   const exceptions = series.exceptions
@@ -21,9 +22,9 @@ export function shiftAnchor(series: Series, fromDate: IsoDate, toDate: IsoDate):
   const addedDates: IsoDate[] = [];
   for (let index = firstIndex; ; index -= 1) {
     const [anchorDate = toDate] = shiftedSchedule.listPeriodDates(index);
-    if (!isSupportedDate(anchorDate)) return { ...series, anchorDate: toDate, exceptions };
+    if (!isSupportedDate(anchorDate)) return { ...shiftedSeries, exceptions };
     if (index < firstIndex) addedDates.unshift(anchorDate);
-    const candidate = { ...series, anchorDate, exceptions: [...addedDates, ...exceptions] };
+    const candidate = { ...shiftedSeries, anchorDate, exceptions: [...addedDates, ...exceptions] };
     if (createSchedule(candidate).listPeriodDates(-index).includes(toDate)) return candidate;
   }
 }

@@ -35,7 +35,7 @@ export interface DraftErrors {
 const LINE_BREAKS = /[\r\n\u2028\u2029]+/g;
 
 export function createTaskDraft({ item, series }: DraftSource): TaskDraft {
-  const recurrence = series && normalizeRecurrence(series, series.anchorDate);
+  const recurrence = series && normalizeRecurrence(series, item.date);
   return { ...pickContent(item), date: item.date, recurrence };
 }
 
