@@ -66,7 +66,13 @@ module.exports = defineConfig([
       eqeqeq: 'error',
       'no-empty': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/order': ['error', { 'newlines-between': 'ignore' }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          pathGroups: [{ pattern: '@{,assets,test}/**', group: 'internal' }],
+        },
+      ],
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },

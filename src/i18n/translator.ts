@@ -21,6 +21,7 @@ void i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
+  showSupportNotice: false,
   // The output is never HTML.
   interpolation: { escapeValue: false },
 });

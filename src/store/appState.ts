@@ -1,0 +1,43 @@
+import type { IsoDate } from '@/lib/dates/isoDate';
+import type { AppData } from '@/lib/model/types';
+import type { DeviceLocale } from '@/lib/settings/settings';
+import type { LifecycleStatus } from '@/services/lifecycle';
+import type { NotificationPermission } from '@/services/notifier';
+
+import type { BackupState } from './backup/backupState';
+import type { LockState } from './lock/lockState';
+
+export interface Toast {
+  message: string;
+  /** A second line. Example: the notice that a reminder is in the past. */
+  detail?: string;
+  /** The change that the toast's Undo button reverts. */
+  undoableChange?: { before: AppData; after: AppData };
+}
+
+export interface AppState {
+  /** `data` holds defaults, and must not be saved or published, unless this is `ready`. */
+  loadStatus: 'loading' | 'ready' | 'failed';
+  hasSaveFailed: boolean;
+  data: AppData;
+
+  today: IsoDate;
+  deviceLocale: DeviceLocale;
+  lifecycleStatus: LifecycleStatus;
+  /** Increments each time the app becomes active. */
+  resumeCount: number;
+  notificationPermission: NotificationPermission;
+
+  selectedDate: IsoDate;
+  /** A date in the month or week that the grid shows. Paging changes it, but not the selection. */
+  visibleDate: IsoDate;
+  /** Increments when something asks for the Calendar screen: a widget, a reminder, a search result. */
+  calendarRequestCount: number;
+  isQuickEntryOpen: boolean;
+  /** The number of open forms and sheets, which a reload of the runtime would discard. */
+  openEditorCount: number;
+  toast: Toast | null;
+
+  lock: LockState;
+  backup: BackupState;
+}

@@ -1,0 +1,33 @@
+import { getPageIndex, type PageUnit } from '@/lib/calendar/pagination';
+import type { IsoDate } from '@/lib/dates/isoDate';
+import { getLocalDate } from '@/lib/dates/wallClock';
+
+import type { AppContext } from './appContext';
+
+export function selectDate({ store }: AppContext, date: IsoDate): void {
+  store.setState({ selectedDate: date, visibleDate: date });
+}
+
+/** Prefers the selected date if that page contains it, so week mode opens on the selection. */
+export function showPageOfDate({ store }: AppContext, unit: PageUnit, date: IsoDate): void {
+  const { selectedDate, data } = store.getState();
+  const { weekStart } = data.settings;
+  const containsSelection =
+    getPageIndex(unit, date, weekStart) === getPageIndex(unit, selectedDate, weekStart);
+  store.setState({ visibleDate: containsSelection ? selectedDate : date });
+}
+
+/** Selects `date` and returns to the Calendar screen from any screen or sheet. */
+export function openCalendarOnDate(app: AppContext, date: IsoDate): void {
+  selectDate(app, date);
+  app.store.setState((state) => ({ calendarRequestCount: state.calendarRequestCount + 1 }));
+}
+
+/** Reads the clock. A selection on the previous today follows, unless Quick Entry is open. */
+export function refreshToday({ store, services }: AppContext): void {
+  const today = getLocalDate(services.clock.getNow());
+  const state = store.getState();
+  if (today === state.today) return;
+  const shouldFollow = state.selectedDate === state.today && !state.isQuickEntryOpen;
+  store.setState(shouldFollow ? { today, selectedDate: today, visibleDate: today } : { today });
+}

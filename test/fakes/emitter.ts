@@ -1,0 +1,12 @@
+export function createEmitter<Value>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit: (value: Value) => {
+      for (const listener of [...listeners]) listener(value);
+    },
+    subscribe: (listener: (value: Value) => void) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
