@@ -17,8 +17,6 @@ const LIGHTNESS_STEP = 0.02;
 export interface CategoryColors {
   /** Dots and checkboxes. */
   marker: string;
-  /** A glyph drawn on `marker`. */
-  onMarker: string;
   chipBackground: string;
   chipText: string;
 }
@@ -39,7 +37,6 @@ function createCategoryColors(hex: string, scheme: ColorScheme): CategoryColors 
   const chipBackground = surface.mix(hue, isDark ? 0.22 : 0.13);
   return {
     marker: marker.toHex(),
-    onMarker: COLORS[scheme].onAccent,
     chipBackground: chipBackground.toHex(),
     chipText: raiseContrast(marker, chipBackground, MIN_TEXT_CONTRAST).toHex(),
   };
@@ -50,7 +47,7 @@ const CACHES = {
   dark: memoize((hex: string) => createCategoryColors(hex, 'dark')),
 };
 
-/** `hex` is a category's stored colour, or undefined for a task with no category. */
+/** `hex` is a category's stored color, or undefined for a task with no category. */
 export function getCategoryColors(hex: string | undefined, scheme: ColorScheme): CategoryColors {
   return CACHES[scheme](hex ?? NO_CATEGORY_COLOR);
 }

@@ -6,8 +6,11 @@ export const common = {
   clear: 'Clear',
   close: 'Close',
   delete: 'Delete',
+  dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
+  moveDown: 'Move down',
+  moveUp: 'Move up',
   none: 'None',
   off: 'Off',
   on: 'On',
@@ -19,4 +22,21 @@ export const common = {
   undo: 'Undo',
   yesterday: 'Yesterday',
   dateAtTime: '{{date}} at {{time}}',
+  reorderHandle: 'Reorder {{name}}',
+  listPosition: '{{position, number}} of {{total, number}}',
+  discard: {
+    title: 'Discard changes?',
+    message: 'Your changes haven’t been saved.',
+    confirm: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  saveFailed: {
+    title: 'Changes aren’t saved yet',
+    message: 'Keep Jotday open while it tries again. Your device may be out of space.',
+  },
+  unexpectedError: {
+    title: 'Something went wrong',
+    message: 'Your saved tasks are safe. Restart Jotday to carry on.',
+    restart: 'Restart',
+  },
 } as const;

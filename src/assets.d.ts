@@ -1,0 +1,11 @@
+// Metro resolves an imported asset to its numeric registry id.
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}

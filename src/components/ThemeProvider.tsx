@@ -1,0 +1,42 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useColorScheme, View } from 'react-native';
+
+import { useApp, useAppState } from '@/hooks/useApp';
+import { useFontStatus } from '@/hooks/useFont';
+import { FONTS } from '@/theme/fonts';
+import { createTheme, ThemeContext } from '@/theme/theme';
+
+/** Renders nothing, and keeps the splash screen up, until the settings and fonts have loaded. */
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const { device, lifecycle } = useApp().services;
+  const hasSettings = useAppState((state) => state.loadStatus !== 'loading');
+  const themeSetting = useAppState((state) => state.data.settings.theme);
+  const font = useAppState((state) => FONTS[state.data.settings.fontId]);
+  const usesFont = useAppState((state) => state.data.settings.handwritingOn);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const fontStatus = useFontStatus(font.family, hasSettings && usesFont ? font.asset : null);
+  const [areIconsLoaded, iconError] = useFonts(Ionicons.font);
+  const [hasLaunched, setHasLaunched] = useState(false);
+
+  const isFontPending = (usesFont && fontStatus === 'loading') || !(areIconsLoaded || iconError);
+  if (!hasLaunched && hasSettings && !isFontPending) setHasLaunched(true);
+
+  useEffect(() => device.setColorScheme(themeSetting), [device, themeSetting]);
+  useEffect(() => {
+    if (hasLaunched) lifecycle.hideSplashScreen();
+  }, [hasLaunched, lifecycle]);
+
+  if (!hasLaunched) return null;
+
+  const scheme = themeSetting === 'system' ? systemScheme : themeSetting;
+  const theme = createTheme(scheme, usesFont && fontStatus === 'loaded' ? font : null);
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <View style={{ flex: 1, backgroundColor: theme.colors.background }}>{children}</View>
+    </ThemeContext>
+  );
+}

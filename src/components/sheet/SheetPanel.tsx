@@ -1,0 +1,144 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Easing, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackButton } from '@/hooks/useBackButton';
+import { useCalendarRequest } from '@/hooks/useCalendarRequest';
+import { useOpenEditorRegistration } from '@/hooks/useOpenEditorRegistration';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/theme/metrics';
+import { createStylesHook } from '@/theme/theme';
+
+import { DRAG_INDICATOR_HEIGHT, DragIndicator } from '../DragIndicator';
+import { SheetBackdrop } from './SheetBackdrop';
+import { SetOpenSheetCountContext } from './SheetHost';
+
+const SLIDE_ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
+
+export interface SheetContentProps {
+  /** Clamped to the space above the keyboard. Without it, the sheet fits its content. */
+  height?: number;
+  /** Set it when the content focuses a field on mount; otherwise opening hides the keyboard. */
+  opensKeyboard?: boolean;
+  /** Laid out in a column of limited height, in which a scrollable child shrinks. */
+  children: ReactNode;
+}
+
+interface SheetPanelProps extends SheetContentProps {
+  isOpen: boolean;
+  onClose: () => void;
+  onHidden: () => void;
+}
+
+export function SheetPanel({
+  isOpen,
+  onClose,
+  onHidden,
+  height,
+  opensKeyboard = false,
+  children,
+}: SheetPanelProps) {
+  const styles = useStyles();
+  const { marginHorizontal, maxHeight, paddingBottom } = useSheetBounds();
+  const setOpenSheetCount = use(SetOpenSheetCountContext);
+  const sheetRef = useRef<BottomSheet>(null);
+  const sheetIndex = useSharedValue(-1);
+  const [phase, setPhase] = useState<'measuring' | 'opening' | 'open' | 'hidden'>('measuring');
+  const notifyHidden = useEffectEvent(onHidden);
+
+  function requestClose() {
+    if (isOpen) onClose();
+  }
+
+  useOpenEditorRegistration();
+  useBackButton(isOpen, requestClose);
+  useCalendarRequest(requestClose);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    if (!opensKeyboard) Keyboard.dismiss();
+    setOpenSheetCount((count) => count + 1);
+    return () => {
+      Keyboard.dismiss();
+      setOpenSheetCount((count) => count - 1);
+    };
+  }, [isOpen, opensKeyboard, setOpenSheetCount]);
+
+  useEffect(() => {
+    if (isOpen) {
+      // The user dragged the sheet away, but its owner kept it open.
+      if (phase === 'hidden') sheetRef.current?.expand();
+    } else if (phase === 'measuring' || phase === 'hidden') notifyHidden();
+    else sheetRef.current?.forceClose();
+  }, [isOpen, phase]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={requestClose}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      <SheetBackdrop sheetIndex={sheetIndex} onPress={requestClose} />
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityLabel={null}
+        accessibilityRole={null}
+        animatedIndex={sheetIndex}
+        animationConfigs={SLIDE_ANIMATION}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        keyboardBehavior="interactive"
+        keyboardBlurBehavior="restore"
+        android_keyboardInputMode="adjustPan"
+        handleComponent={DragIndicator}
+        backgroundComponent={SheetBackground}
+        style={{ marginHorizontal }}
+        onAnimate={(_, toIndex) => toIndex === 0 && setPhase('opening')}
+        onChange={(index) => index === 0 && setPhase('open')}
+        onClose={() => {
+          setPhase('hidden');
+          requestClose();
+        }}
+      >
+        <BottomSheetView>
+          <View style={[styles.content, { height, maxHeight, paddingBottom }]}>{children}</View>
+        </BottomSheetView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+/** The library's background carries an untranslated accessibility label. */
+function SheetBackground() {
+  return <View style={useStyles().background} />;
+}
+
+function useSheetBounds() {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return {
+    marginHorizontal: Math.max(0, (frame.width - MAX_CONTENT_WIDTH) / 2),
+    maxHeight: frame.height - insets.top - SPACING.sm - DRAG_INDICATOR_HEIGHT - keyboardHeight,
+    paddingBottom: SPACING.md + (keyboardHeight > 0 ? 0 : insets.bottom),
+  };
+}
+
+const useStyles = createStylesHook((colors) => ({
+  closing: { pointerEvents: 'none' },
+  background: {
+    position: 'absolute',
+    inset: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.sheet,
+    boxShadow: `0 -1px 0 ${colors.border}`,
+  },
+  content: { paddingHorizontal: SPACING.lg },
+}));
