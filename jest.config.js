@@ -39,7 +39,9 @@ function createPhoneProject(platform) {
     testMatch: ['<rootDir>/{src,test}/**/*.{test.tsx,phone.test.ts}'],
     moduleNameMapper: {
       ...sharedConfig.moduleNameMapper,
-      // The compiled entry loads a second, unmocked copy of the gesture handler.
+      // Metro uses these sources. In the CommonJS builds, worklets capture whole modules.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^react-native-sortables$': '<rootDir>/node_modules/react-native-sortables/src',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },

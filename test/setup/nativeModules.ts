@@ -1,1 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-safe-area-context', () => {
+  const { useWindowDimensions } = jest.requireActual('react-native');
+  return {
+    ...jest.requireActual('react-native-safe-area-context/jest/mock').default,
+    useSafeAreaFrame: useWindowDimensions,
+  };
+});

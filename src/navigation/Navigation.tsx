@@ -1,0 +1,30 @@
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+
+import { useCalendarRequest } from '@/hooks/useCalendarRequest';
+import { useTheme } from '@/theme/theme';
+
+import { rootStack } from './rootStack';
+
+const StackNavigation = createStaticNavigation(rootStack);
+
+export function Navigation() {
+  const { scheme, colors } = useTheme();
+  const navigationRef = useNavigationContainerRef();
+
+  useCalendarRequest(() => {
+    if (navigationRef.isReady() && navigationRef.canGoBack())
+      navigationRef.dispatch(StackActions.popToTop());
+  });
+
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return <StackNavigation ref={navigationRef} theme={theme} />;
+}

@@ -1,0 +1,72 @@
+import { useRef, useState } from 'react';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated from 'react-native-reanimated';
+
+import { EmptyState } from '@/components/EmptyState';
+import { useApp } from '@/hooks/useApp';
+import { useLocalization } from '@/hooks/useLocalization';
+import type { IsoDate } from '@/lib/dates/isoDate';
+import type { Task } from '@/lib/model/types';
+import { getItemKey } from '@/lib/tasks/checklist';
+import { deleteItem } from '@/store/taskActions';
+import { LAYOUT_TRANSITION } from '@/theme/motion';
+
+import { DeleteScopeSheet } from '../task/DeleteScopeSheet';
+import { useCalendarLayout } from './calendarLayout';
+import { ChecklistRow } from './ChecklistRow';
+import { DayLabels } from './DayLabels';
+
+interface ChecklistProps {
+  date: IsoDate;
+  items: readonly Task[];
+  onReorder: () => void;
+}
+
+export function Checklist({ date, items, onReorder }: ChecklistProps) {
+  const app = useApp();
+  const { t } = useLocalization();
+  const { isShort, toolbarClearance } = useCalendarLayout();
+  const [occurrenceToDelete, setOccurrenceToDelete] = useState<Task | null>(null);
+  const openRowRef = useRef<SwipeableMethods | null>(null);
+
+  function setOpenRow(row: SwipeableMethods | null) {
+    if (openRowRef.current !== row) openRowRef.current?.close();
+    openRowRef.current = row;
+  }
+
+  function requestDelete(item: Task) {
+    if (item.seriesId === null) deleteItem(app, item);
+    else setOccurrenceToDelete(item);
+  }
+
+  return (
+    <>
+      <Animated.FlatList
+        testID="checklist"
+        data={items}
+        keyExtractor={getItemKey}
+        renderItem={({ item }) => (
+          <ChecklistRow
+            item={item}
+            onSwipeStart={setOpenRow}
+            onDelete={requestDelete}
+            onReorder={onReorder}
+          />
+        )}
+        ListHeaderComponent={<DayLabels date={date} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={isShort ? undefined : 'create-outline'}
+            title={t('calendar.emptyDay')}
+          />
+        }
+        itemLayoutAnimation={LAYOUT_TRANSITION}
+        skipEnteringExitingAnimations
+        windowSize={7}
+        onScrollBeginDrag={() => setOpenRow(null)}
+        contentContainerStyle={{ paddingBottom: toolbarClearance }}
+      />
+      <DeleteScopeSheet item={occurrenceToDelete} onClose={() => setOccurrenceToDelete(null)} />
+    </>
+  );
+}
