@@ -1,0 +1,80 @@
+import { expect } from '@playwright/test';
+
+import { dragByOffset, getButton, getCheckbox, openPreview, test } from './preview';
+
+test('typed, checked and moved tasks survive a reload', async ({ page }) => {
+  await openPreview(page, 'scenario=empty');
+  await getButton(page, 'Add tasks').click();
+  await page.getByTestId('quick-entry-input').pressSequentially('Milk\nEggs\nBread\n');
+  await getButton(page, 'Done').click();
+  await getCheckbox(page, 'Milk').click();
+  await dragByOffset(getButton(page, 'Eggs'), { x: -180 });
+  await getButton(page, 'Tomorrow').click();
+
+  await page.reload();
+
+  await expect(getCheckbox(page, 'Milk')).toBeChecked();
+  await expect(getCheckbox(page, 'Bread')).not.toBeChecked();
+  await expect(getCheckbox(page, 'Eggs')).toBeHidden();
+  await page.getByTestId('day-cell-2027-11-18').click();
+  await expect(getCheckbox(page, 'Eggs')).toBeVisible();
+});
+
+test('a horizontal swipe pages the month', async ({ page }) => {
+  await openPreview(page);
+
+  await dragByOffset(page.getByTestId('month-grid'), { x: -150 });
+
+  await expect(page.getByTestId('day-cell-2027-11-17')).toHaveCount(0);
+  await expect(page.getByTestId('day-cell-2027-12-04')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('dragging the handle up collapses the grid to the selected week', async ({ page }) => {
+  await openPreview(page);
+
+  await dragByOffset(getButton(page, 'Show one week'), { y: -120 });
+
+  await expect(page.getByTestId(/^day-cell-/)).toHaveCount(7);
+  await expect(page.getByTestId('day-cell-2027-11-17')).toBeInViewport();
+});
+
+test('a horizontal swipe pages the week in week mode', async ({ page }) => {
+  await openPreview(page);
+  await getButton(page, 'Show one week').click();
+  await getButton(page, 'Show the whole month').waitFor();
+
+  await dragByOffset(page.getByTestId('month-grid'), { x: 150 });
+
+  await expect(page.getByTestId('day-cell-2027-11-17')).toHaveCount(0);
+  await expect(page.getByTestId('day-cell-2027-11-07')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a long press and a drag reorder the tasks', async ({ page }) => {
+  await openPreview(page);
+  await getButton(page, /^Dentist/).click({ delay: 1000 });
+
+  await dragByOffset(getButton(page, 'Reorder Dentist'), { y: -60 });
+  await getButton(page, 'Done').click();
+
+  await expect(page.getByRole('checkbox').nth(1)).toHaveAccessibleName('Dentist');
+});
+
+test('swiping a second row closes the first', async ({ page }) => {
+  await openPreview(page);
+  await dragByOffset(getButton(page, /^Dentist/), { x: -180 });
+
+  await dragByOffset(getButton(page, /^Oat milk/), { x: -180 });
+
+  await expect(getCheckbox(page, 'Dentist')).toBeInViewport();
+  await expect(getButton(page, 'Delete')).toHaveCount(1);
+});
+
+test('the checklist is to the right of the grid on a tablet in landscape', async ({ page }) => {
+  await page.setViewportSize({ width: 1194, height: 834 });
+  await openPreview(page);
+
+  const gridBox = await page.getByTestId('month-grid').boundingBox();
+  const checklistBox = await page.getByTestId('checklist').boundingBox();
+
+  expect(checklistBox.x).toBeGreaterThanOrEqual(gridBox.x + gridBox.width);
+});
