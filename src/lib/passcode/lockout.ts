@@ -13,6 +13,10 @@ export const INITIAL_ATTEMPT_STATE: AttemptState = {
   lockoutDeadlineMs: null,
 };
 
+export function hasLockout(attempts: AttemptState): boolean {
+  return attempts.lockoutDeadlineMs !== null;
+}
+
 export function addFailedAttempt(attempts: AttemptState, nowMs: number): AttemptState {
   const failedAttemptCount = attempts.failedAttemptCount + 1;
   const isLimitReached = failedAttemptCount >= MAX_FAILED_ATTEMPT_COUNT;

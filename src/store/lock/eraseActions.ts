@@ -49,5 +49,6 @@ export async function eraseForForgottenPasscode(app: AppContext): Promise<EraseR
 
   // The screens behind the lock hold drafts, which must not outlive the data.
   updateLockState(app, { isContentMounted: false });
+  app.store.setState({ isQuickEntryOpen: false });
   return eraseAllData(app);
 }

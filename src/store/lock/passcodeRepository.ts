@@ -3,6 +3,7 @@ import { attemptAsync, Mutex } from 'es-toolkit';
 import { memoizeByReference } from '@/lib/memoizeByReference';
 import {
   addFailedAttempt,
+  hasLockout,
   INITIAL_ATTEMPT_STATE,
   normalizeLockout,
   type AttemptState,
@@ -13,6 +14,7 @@ import type { Services } from '@/services/services';
 const PASSCODE_KEY = 'passcode';
 
 export interface Verification {
+  /** `lockedOut` includes the wrong entry that starts the lockout. */
   result: 'accepted' | 'wrong' | 'lockedOut';
   attempts: AttemptState;
 }
@@ -71,15 +73,15 @@ function createPasscodeRepository(services: Services): PasscodeRepository {
   async function verifyPasscode(passcode: string): Promise<Verification> {
     const record = await readRecord();
     if (!record) throw new Error(`Passcode record is missing: key=${PASSCODE_KEY}`);
-    if (record.attempts.lockoutDeadlineMs !== null) {
-      return { result: 'lockedOut', attempts: record.attempts };
-    }
+    if (hasLockout(record.attempts)) return { result: 'lockedOut', attempts: record.attempts };
 
     // The attempt is stored as failed before the comparison, so killing the app cannot undo it.
     const attempts = addFailedAttempt(record.attempts, clock.getNow().getTime());
     await writeRecord({ ...record, attempts });
     const hash = await computeHash(passcode, record.salt);
-    if (hash !== record.hash) return { result: 'wrong', attempts };
+    if (hash !== record.hash) {
+      return { result: hasLockout(attempts) ? 'lockedOut' : 'wrong', attempts };
+    }
 
     // A failed reset leaves one extra attempt counted, which is no reason to refuse the owner.
     await attemptAsync(resetAttempts);

@@ -103,7 +103,7 @@ describe('lockout', () => {
 
     const results = await Promise.all(passcodes.map((passcode) => verifyPasscode(app, passcode)));
 
-    expect(results).toEqual(['wrong', 'wrong', 'wrong', 'wrong', 'wrong', 'lockedOut']);
+    expect(results).toEqual(['wrong', 'wrong', 'wrong', 'wrong', 'lockedOut', 'lockedOut']);
   });
 
   it('counts a wrong passcode entered to turn the passcode off', async () => {

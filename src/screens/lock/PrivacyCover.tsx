@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+
+import { createStylesHook } from '@/theme/theme';
+
+import { AppLogo } from './AppLogo';
+
+/** What the app switcher captures in place of the user's data. */
+export function PrivacyCover() {
+  const styles = useStyles();
+  return (
+    <View testID="privacy-cover" style={styles.cover}>
+      <AppLogo size={64} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  cover: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
+}));
