@@ -2,43 +2,48 @@ import { reloadAppAsync } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { AppState, Linking, type AppStateStatus } from 'react-native';
 
-import type { Lifecycle, LifecycleStatus, Unsubscribe } from '@/services/lifecycle';
+import type { Lifecycle, LifecycleStatus } from '@/services/lifecycle';
+
+interface PlatformLifecycle extends Lifecycle {
+  /**
+   * Sends the launch URL to the URL listeners. Call it whenever the root component mounts: Android
+   * can start a new activity in a running JavaScript runtime, and emits no `url` event for it.
+   */
+  reportLaunchUrl(): Promise<void>;
+}
 
 /** iOS can report `unknown` while the app launches. */
 function toLifecycleStatus(status: AppStateStatus): LifecycleStatus {
   return status === 'active' || status === 'background' ? status : 'inactive';
 }
 
-function subscribeToStatus(listener: (status: LifecycleStatus) => void): Unsubscribe {
-  const subscription = AppState.addEventListener('change', (status) =>
-    listener(toLifecycleStatus(status)),
-  );
-  return () => subscription.remove();
-}
+export function createLifecycle(): PlatformLifecycle {
+  const urlListeners = new Set<(url: string) => void>();
 
-function subscribeToUrls(listener: (url: string) => void): Unsubscribe {
-  let isSubscribed = true;
-  const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
-  // After a background launch on Android, this promise is pending until an activity starts.
-  void Linking.getInitialURL().then((url) => {
-    if (url && isSubscribed) listener(url);
-  });
-  return () => {
-    isSubscribed = false;
-    subscription.remove();
-  };
-}
-
-/** Keeps the splash screen until `hideSplashScreen`. It must run before the first render. */
-export function preventSplashAutoHide(): void {
-  void SplashScreen.preventAutoHideAsync();
-}
-
-export function createLifecycle(): Lifecycle {
   return {
     getStatus: () => toLifecycleStatus(AppState.currentState),
-    subscribeToStatus,
-    subscribeToUrls,
+
+    subscribeToStatus(listener) {
+      const subscription = AppState.addEventListener('change', (status) =>
+        listener(toLifecycleStatus(status)),
+      );
+      return () => subscription.remove();
+    },
+
+    subscribeToUrls(listener) {
+      const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+      urlListeners.add(listener);
+      return () => {
+        subscription.remove();
+        urlListeners.delete(listener);
+      };
+    },
+
+    async reportLaunchUrl() {
+      const url = await Linking.getInitialURL();
+      if (url) for (const listener of urlListeners) listener(url);
+    },
+
     hideSplashScreen: () => SplashScreen.hide(),
     reloadApp: () => reloadAppAsync(),
   };

@@ -2,12 +2,11 @@ import { AppState, Linking } from 'react-native';
 
 import { createLifecycle } from '../lifecycle';
 
-const lifecycle = createLifecycle();
-
-function mockLaunchUrl(url: string | null): Promise<string | null> {
-  const launchUrl = Promise.resolve(url);
-  jest.mocked(Linking.getInitialURL).mockReturnValue(launchUrl);
-  return launchUrl;
+function subscribeWithLaunchUrl(launchUrl: string | null) {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(launchUrl);
+  const lifecycle = createLifecycle();
+  const listener = jest.fn();
+  return { lifecycle, listener, unsubscribe: lifecycle.subscribeToUrls(listener) };
 }
 
 it.each([
@@ -18,38 +17,34 @@ it.each([
 ] as const)('maps the app state %s to %s', (appState, expectedStatus) => {
   AppState.currentState = appState;
 
-  expect(lifecycle.getStatus()).toBe(expectedStatus);
+  expect(createLifecycle().getStatus()).toBe(expectedStatus);
 });
 
 it('reports the launch URL and then each later URL', async () => {
-  const launchUrl = mockLaunchUrl('jotday://first');
-  const listener = jest.fn();
-
-  lifecycle.subscribeToUrls(listener);
-  await launchUrl;
+  const { lifecycle, listener } = subscribeWithLaunchUrl('jotday://first');
   const [, emitUrlEvent] = jest.mocked(Linking.addEventListener).mock.lastCall;
+
+  await lifecycle.reportLaunchUrl();
   emitUrlEvent({ url: 'jotday://second' });
 
   expect(listener.mock.calls).toEqual([['jotday://first'], ['jotday://second']]);
 });
 
-it('reports nothing after a launch without a URL', async () => {
-  const launchUrl = mockLaunchUrl(null);
-  const listener = jest.fn();
+it('reports the URL of a new activity after a launch without one', async () => {
+  const { lifecycle, listener } = subscribeWithLaunchUrl(null);
+  await lifecycle.reportLaunchUrl();
 
-  lifecycle.subscribeToUrls(listener);
-  await launchUrl;
+  jest.mocked(Linking.getInitialURL).mockResolvedValue('jotday://today');
+  await lifecycle.reportLaunchUrl();
 
-  expect(listener).not.toHaveBeenCalled();
+  expect(listener.mock.calls).toEqual([['jotday://today']]);
 });
 
 it('does not report the launch URL to a listener that unsubscribed', async () => {
-  const launchUrl = mockLaunchUrl('jotday://first');
-  const listener = jest.fn();
+  const { lifecycle, listener, unsubscribe } = subscribeWithLaunchUrl('jotday://today');
 
-  const unsubscribe = lifecycle.subscribeToUrls(listener);
   unsubscribe();
-  await launchUrl;
+  await lifecycle.reportLaunchUrl();
 
   expect(listener).not.toHaveBeenCalled();
 });
