@@ -21,13 +21,19 @@ export interface EntryResult {
 
 export const EMPTY_ENTRY_FIELD: EntryField = { draft: '', committedPrefix: '', previousText: '' };
 
+/** Return inserts one line break at the caret, which can be anywhere in `draft`. */
+function isReturnKey(draft: string, text: string): boolean {
+  return text.replace(LINE_BREAK, '') === draft;
+}
+
 /** Native code drops a `value` write when another keystroke arrived before it. */
-function wasClearDropped({ committedPrefix, previousText }: EntryField, text: string): boolean {
-  return (
-    text.startsWith(committedPrefix) &&
-    text !== previousText &&
-    text.length <= previousText.length + MAX_KEYSTROKE_LENGTH
-  );
+function wasClearDropped(
+  { draft, committedPrefix, previousText }: EntryField,
+  text: string,
+): boolean {
+  const isOneKeystrokeLater =
+    text !== previousText && text.length <= previousText.length + MAX_KEYSTROKE_LENGTH;
+  return isOneKeystrokeLater && text.startsWith(committedPrefix) && !isReturnKey(draft, text);
 }
 
 export function submitDraft({ draft }: EntryField): EntryResult {
@@ -43,8 +49,9 @@ export function applyTextChange(field: EntryField, text: string): EntryResult {
     return { field: { draft: unsavedText, committedPrefix, previousText: text }, titles: [] };
   }
 
-  const isReturnKey = unsavedText.replace(LINE_BREAK, '') === field.draft;
-  const titles = isReturnKey ? submitDraft(field).titles : parsePastedLines(unsavedText);
+  const titles = isReturnKey(field.draft, unsavedText)
+    ? submitDraft(field).titles
+    : parsePastedLines(unsavedText);
   if (titles === null) return { field, titles };
   return { field: { draft: '', committedPrefix: text, previousText: text }, titles };
 }
