@@ -12,6 +12,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface TaskCardProps {
   title: string;
+  /** Drawn in place of `title`, which remains the label of the checkbox. */
+  titleContent?: ReactNode;
   isDone: boolean;
   category: Pick<Category, 'name' | 'colour'> | undefined;
   onToggle: () => void;
@@ -24,6 +26,7 @@ export interface TaskCardProps {
 
 export function TaskCard({
   title,
+  titleContent,
   isDone,
   category,
   onToggle,
@@ -41,7 +44,7 @@ export function TaskCard({
           numberOfLines={isCompact ? 1 : 3}
           style={isDone && styles.doneTitle}
         >
-          {title}
+          {titleContent ?? title}
         </Text>
         {details}
       </View>

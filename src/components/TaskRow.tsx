@@ -7,7 +7,10 @@ import { setItemDone } from '@/store/taskActions';
 
 import { TaskCard, type TaskCardProps } from './TaskCard';
 
-interface TaskRowProps extends Pick<TaskCardProps, 'details' | 'isCompact' | 'bodyProps'> {
+interface TaskRowProps extends Pick<
+  TaskCardProps,
+  'titleContent' | 'details' | 'isCompact' | 'bodyProps'
+> {
   item: Task;
 }
 
