@@ -1,11 +1,11 @@
 import { attemptAsync } from 'es-toolkit';
 
 import { hasRecords } from '@/lib/backup/backupContent';
-import type { ProgressListener } from '@/lib/backup/progress';
 import { serializeBackup } from '@/lib/backup/serializeBackup';
 import { getLocalDate, type Timestamp } from '@/lib/dates/wallClock';
 import type { AppData } from '@/lib/model/types';
 import type { BackupTarget } from '@/lib/settings/settings';
+import type { StoredBackup } from '@/services/backupStore';
 
 import type { AppContext } from '../appContext';
 import type { AppState } from '../appState';
@@ -16,9 +16,11 @@ import { selectIsBackedUp, type BackupState } from './backupState';
 import { ensureSignedIn, getBackupStore, resolveBackupTarget } from './backupTargets';
 import { pruneAutomaticBackups } from './cloudBackups';
 import { getInstallationId } from './installationId';
+import { updateBackupState } from './updateBackupState';
 
-function updateBackupState({ store }: AppContext, changes: Partial<BackupState>): void {
-  store.setState(({ backup }) => ({ backup: { ...backup, ...changes } }));
+interface BackupRequest {
+  target: BackupTarget;
+  kind: BackupKind;
 }
 
 function setLastFailure(app: AppContext, lastFailure: BackupState['lastFailure']): void {
@@ -31,24 +33,24 @@ function getGeneration({ repository }: AppContext): Promise<string> {
 
 function recordBackup(
   app: AppContext,
-  backupTarget: BackupTarget,
+  { target, kind }: BackupRequest,
   backedUpData: AppData,
   lastBackupAt: Timestamp,
 ): void {
   const { settings } = app.store.getState().data;
-  const isFirstBackup = settings.lastBackupAt === null;
-  const autoBackupOn = settings.autoBackupOn || isFirstBackup;
-  updateSettings(app, { lastBackupAt, backupTarget, autoBackupOn });
+  const isFirstManualBackup = kind === 'manual' && settings.lastBackupAt === null;
+  const autoBackupOn = settings.autoBackupOn || isFirstManualBackup;
+  updateSettings(app, { lastBackupAt, backupTarget: target, autoBackupOn });
   updateBackupState(app, { backedUpData });
   setLastFailure(app, null);
 }
 
 async function uploadBackup(
   app: AppContext,
-  target: BackupTarget,
-  kind: BackupKind,
+  request: BackupRequest,
   generation: string,
-): Promise<BackupResult> {
+): Promise<BackupResult<StoredBackup>> {
+  const { target, kind } = request;
   const { services, store } = app;
   const backupStore = getBackupStore(services, target);
   if (kind === 'manual') {
@@ -66,14 +68,15 @@ async function uploadBackup(
   );
   if (await isErased(app, generation)) return CANCELLED;
   updateBackupState(app, { backupProgress: 1 });
-  const { id } = await backupStore.put(json, formatBackupFileName(origin, createdAt));
+  const backup = await backupStore.put(json, formatBackupFileName(origin, createdAt));
   if (await isErased(app, generation)) return CANCELLED;
 
-  recordBackup(app, target, data, createdAt);
+  recordBackup(app, request, data, createdAt);
   // If the pruning fails, the next automatic backup repeats it.
-  if (kind === 'automatic')
-    await attemptAsync(() => pruneAutomaticBackups(backupStore, installationId, id));
-  return SUCCEEDED;
+  if (kind === 'automatic') {
+    await attemptAsync(() => pruneAutomaticBackups(backupStore, installationId, backup.id));
+  }
+  return { status: 'succeeded', value: backup };
 }
 
 /** True when the data of `generation` was erased. Its backup must then leave the state alone. */
@@ -83,25 +86,27 @@ async function isErased(app: AppContext, generation: string): Promise<boolean> {
 
 async function runBackup(
   app: AppContext,
-  target: BackupTarget,
-  kind: BackupKind,
-): Promise<BackupResult> {
+  request: BackupRequest,
+): Promise<BackupResult<StoredBackup>> {
   const { loadStatus, backup } = app.store.getState();
   if (loadStatus !== 'ready' || backup.backupProgress !== null) return CANCELLED;
   updateBackupState(app, { backupProgress: 0 });
 
   const generation = await getGeneration(app);
-  const result = await catchFailure('unknown', () => uploadBackup(app, target, kind, generation));
+  const result = await catchFailure('unknown', () => uploadBackup(app, request, generation));
   if (result.status === 'failed' && !(await isErased(app, generation))) {
-    setLastFailure(app, { target, failure: result.failure });
+    setLastFailure(app, { target: request.target, failure: result.failure });
   }
   updateBackupState(app, { backupProgress: null });
   return result;
 }
 
 /** On success, `target` becomes the backup target, and a first backup turns daily backup on. */
-export function backUpNow(app: AppContext, target: BackupTarget): Promise<BackupResult> {
-  return runBackup(app, target, 'manual');
+export function backUpNow(
+  app: AppContext,
+  target: BackupTarget,
+): Promise<BackupResult<StoredBackup>> {
+  return runBackup(app, { target, kind: 'manual' });
 }
 
 function isDailyBackupDue(state: AppState): boolean {
@@ -115,7 +120,7 @@ export async function backUpIfDue(app: AppContext): Promise<void> {
   const state = app.store.getState();
   if (!isDailyBackupDue(state)) return;
   const target = resolveBackupTarget(app.services, state.data.settings.backupTarget);
-  await runBackup(app, target, 'automatic');
+  await runBackup(app, { target, kind: 'automatic' });
 }
 
 export function enableDailyBackup(app: AppContext, target: BackupTarget): void {
@@ -134,13 +139,10 @@ export function disableDailyBackup(app: AppContext): void {
 }
 
 /** Opens the share sheet. It does not report a cancellation, so `lastBackupAt` is not set. */
-export function saveBackupFile(
-  { services, store }: AppContext,
-  onProgress?: ProgressListener,
-): Promise<BackupResult> {
+export function saveBackupFile({ services, store }: AppContext): Promise<BackupResult> {
   return catchFailure('fileTransfer', async () => {
     const now = services.clock.getNow();
-    const json = await serializeBackup(store.getState().data, now.toISOString(), onProgress);
+    const json = await serializeBackup(store.getState().data, now.toISOString());
     await services.fileTransfer.saveFile(`jotday-backup-${getLocalDate(now)}.json`, json);
     return SUCCEEDED;
   });

@@ -8,8 +8,9 @@ import { authorizeCloudRestore } from '../lock/restoreAuthorization';
 import { parseBackupFileName } from './backupFileName';
 import { CANCELLED, catchFailure, SUCCEEDED, type BackupResult } from './backupResult';
 import { ensureSignedIn, getBackupStore } from './backupTargets';
+import { updateBackupState } from './updateBackupState';
 
-export const MAX_AUTOMATIC_BACKUP_COUNT = 30;
+const MAX_AUTOMATIC_BACKUP_COUNT = 30;
 
 async function listNewestFirst(backupStore: BackupStore): Promise<StoredBackup[]> {
   const backups = await backupStore.list();
@@ -58,7 +59,11 @@ export function deleteCloudBackup(
   target: BackupTarget,
   backup: StoredBackup,
 ): Promise<BackupResult> {
-  return runAuthorized(app, target, (backupStore) => backupStore.deleteBackup(backup.id));
+  return runAuthorized(app, target, async (backupStore) => {
+    await backupStore.deleteBackup(backup.id);
+    // It may have been the only backup of the current data.
+    updateBackupState(app, { backedUpData: null });
+  });
 }
 
 /** Always keeps `newestId`, even if a clock change makes other backups look newer. */

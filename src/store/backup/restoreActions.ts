@@ -1,6 +1,6 @@
 import { applyDeviceSettings } from '@/lib/backup/backupContent';
 import { assertReadableSize } from '@/lib/backup/backupFormat';
-import { summarizeData } from '@/lib/backup/dataSummary';
+import { summarizeData, type DataSummary } from '@/lib/backup/dataSummary';
 import type { ParsedBackup } from '@/lib/backup/parseBackup';
 import type { ProgressListener } from '@/lib/backup/progress';
 import type { BackupTarget } from '@/lib/settings/settings';
@@ -53,6 +53,12 @@ export function readBackupFile(
     assertReadableSize(file.sizeBytes);
     return { status: 'succeeded', value: await parseText(app, await file.readText(), onProgress) };
   });
+}
+
+/** Returns null while storage is unreadable. */
+export function summarizeCurrentData({ store, services }: AppContext): DataSummary | null {
+  const { loadStatus, data } = store.getState();
+  return loadStatus === 'ready' ? summarizeData(data, services.clock.getNow().toISOString()) : null;
 }
 
 function createPreRestoreCopy({ services }: AppContext, state: AppState): PreRestoreCopy {

@@ -1,4 +1,5 @@
 import { backUpNow, enableDailyBackup } from '@/store/backup/backupActions';
+import { deleteCloudBackup } from '@/store/backup/cloudBackups';
 import { addTitledTask, buildTitledTasks } from '@test/backupHelpers';
 import { createFakeServices, type FakeServices } from '@test/fakes/fakeServices';
 import { launchRuntime } from '@test/launchRuntime';
@@ -56,6 +57,17 @@ describe('automatic backup', () => {
 
   it('does not run on a later day without changes', async () => {
     const { services } = await launchWithDailyBackup();
+    services.clock.advanceByMs(MS_PER_DAY);
+
+    await launchRuntime({ services });
+
+    expect(countBackups(services)).toBe(1);
+  });
+
+  it('runs on a later day without changes when a backup was deleted', async () => {
+    const { app, services, waitUntilIdle } = await launchWithDailyBackup();
+    await deleteCloudBackup(app, 'gdrive', (await services.backupStores.gdrive.list())[0]);
+    await waitUntilIdle();
     services.clock.advanceByMs(MS_PER_DAY);
 
     await launchRuntime({ services });

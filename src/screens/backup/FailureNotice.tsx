@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Notice } from '@/components/Notice';
+import { useLocalization } from '@/hooks/useLocalization';
+import type { BackupTarget } from '@/lib/settings/settings';
+import type { BackupFailure } from '@/store/backup/backupResult';
+
+import { describeFailure } from './backupText';
+
+interface FailureNoticeProps {
+  failure: BackupFailure;
+  target?: BackupTarget;
+  onRetry?: () => void;
+}
+
+export function FailureNotice({ failure, target, onRetry }: FailureNoticeProps) {
+  const { t } = useLocalization();
+  const { title, message } = describeFailure(t, failure, target);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <Notice
+      tone="error"
+      title={title}
+      message={message}
+      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
