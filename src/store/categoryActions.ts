@@ -2,7 +2,7 @@ import {
   appendCategory,
   removeCategory,
   setCategoryFields,
-  setCategoryIndex,
+  setCategoryOrder,
 } from '@/lib/categories/categoryEdits';
 import {
   hasReachedCategoryLimit,
@@ -32,8 +32,8 @@ export function updateCategory(app: AppContext, id: string, fields: CategoryFiel
   updateData(app, (data) => setCategoryFields(data, id, fields));
 }
 
-export function moveCategory(app: AppContext, id: string, toIndex: number): void {
-  updateData(app, (data) => setCategoryIndex(data, id, toIndex));
+export function reorderCategories(app: AppContext, orderedIds: readonly string[]): void {
+  updateData(app, (data) => setCategoryOrder(data, orderedIds));
 }
 
 export function deleteCategory(app: AppContext, { id, name }: Category): void {

@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import type { AppData, EditContext } from '@/lib/model/types';
 import { applyTaskChanges, listAllTasks } from '@/lib/tasks/taskIndex';
 
@@ -19,11 +21,9 @@ export function setCategoryFields(data: AppData, id: string, fields: CategoryFie
   };
 }
 
-export function setCategoryIndex(data: AppData, id: string, index: number): AppData {
-  const movedCategory = data.categories.find((category) => category.id === id);
-  if (!movedCategory || index < 0 || index >= data.categories.length) return data;
-  const reordered = data.categories.filter((category) => category !== movedCategory);
-  reordered.splice(index, 0, movedCategory);
+export function setCategoryOrder(data: AppData, orderedIds: readonly string[]): AppData {
+  if (data.categories.every(({ id }, index) => id === orderedIds[index])) return data;
+  const reordered = sortBy(data.categories, [({ id }) => orderedIds.indexOf(id)]);
   return {
     ...data,
     categories: reordered.map((category, sortOrder) =>

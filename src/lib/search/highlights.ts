@@ -1,13 +1,12 @@
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 
-import { truncateGraphemes } from '@/lib/model/textLimits';
-
 import { normalizeSearchText } from './normalizeSearchText';
 import { containsAnyTerm, type SearchTerms } from './searchTerms';
 
 // Lengths count grapheme clusters.
 const EXCERPT_CONTEXT_LENGTH = 16;
-const MAX_EXCERPT_LENGTH = 120;
+const MAX_UNTRUNCATED_PREFIX_LENGTH = 24;
+const MAX_EXCERPT_LENGTH = 240;
 
 export interface TextSpan {
   text: string;
@@ -49,19 +48,26 @@ export function splitByMatches(text: string, terms: SearchTerms): TextSpan[] {
   return spans;
 }
 
+function findExcerptStart(graphemes: readonly TextSpan[]): number {
+  const matchIndex = graphemes.findIndex((grapheme) => grapheme.isMatch);
+  if (matchIndex <= MAX_UNTRUNCATED_PREFIX_LENGTH) return 0;
+  const contextStart = matchIndex - EXCERPT_CONTEXT_LENGTH;
+  const spaceIndex = graphemes
+    .slice(contextStart, matchIndex)
+    .findIndex(({ text }) => text === ' ');
+  return spaceIndex === -1 ? contextStart : contextStart + spaceIndex + 1;
+}
+
 /** Returns the first line of `note` with a term, from shortly before that term; otherwise null. */
 export function findNoteExcerpt(note: string, terms: SearchTerms): string | null {
   const line = note.split('\n').find((text) => containsAnyTerm(normalizeSearchText(text), terms));
   if (line === undefined) return null;
 
   const graphemes = markGraphemes(line.trim(), terms);
-  const matchIndex = graphemes.findIndex((grapheme) => grapheme.isMatch);
-  const characters = graphemes.map((grapheme) => grapheme.text);
-  if (matchIndex <= EXCERPT_CONTEXT_LENGTH)
-    return truncateGraphemes(line.trim(), MAX_EXCERPT_LENGTH);
-
-  const contextStart = matchIndex - EXCERPT_CONTEXT_LENGTH;
-  // Starts after the first space of the context, or at its start in a script without spaces.
-  const start = contextStart + characters.slice(contextStart, matchIndex).indexOf(' ') + 1;
-  return `…${characters.slice(start, start + MAX_EXCERPT_LENGTH).join('')}`;
+  const start = findExcerptStart(graphemes);
+  const excerpt = graphemes
+    .slice(start, start + MAX_EXCERPT_LENGTH)
+    .map(({ text }) => text)
+    .join('');
+  return start === 0 ? excerpt : `…${excerpt}`;
 }

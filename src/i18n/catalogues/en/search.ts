@@ -5,7 +5,7 @@ export const search = {
   promptMessage: 'Search the titles and notes of every task, past and upcoming.',
   noResultsTitle: 'No results for “{{query}}”',
   noResultsMessage: 'Check the spelling or try fewer words.',
-  resultCount_one: '{{formattedCount}} result',
-  resultCount_other: '{{formattedCount}} results',
+  resultCount_one: '{{count}} result',
+  resultCount_other: '{{count, number}} results',
   resultHint: 'Opens this day on the calendar',
 } as const;

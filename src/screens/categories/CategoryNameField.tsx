@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CategoryDot } from '@/components/CategoryDot';
+import { ROW_INSET } from '@/components/GroupedList';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { useLocalization } from '@/hooks/useLocalization';
+import { SPACING } from '@/theme/metrics';
+
+import { ROW_DOT_SIZE } from './metrics';
+
+interface CategoryNameFieldProps {
+  value: string;
+  color: string;
+  errorMessage: string | null;
+  autoFocus: boolean;
+  onChangeText: (name: string) => void;
+  onSubmitEditing: () => void;
+  trailing?: ReactNode;
+}
+
+export function CategoryNameField({
+  color,
+  errorMessage,
+  trailing,
+  ...inputProps
+}: CategoryNameFieldProps) {
+  const { t } = useLocalization();
+  return (
+    <View>
+      <View style={styles.row}>
+        <CategoryDot color={color} size={ROW_DOT_SIZE} />
+        <TextField
+          aria-label={t('categories.name')}
+          placeholder={t('categories.name')}
+          enterKeyHint="done"
+          submitBehavior="submit"
+          style={styles.input}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {errorMessage !== null && (
+        <Text role="alert" aria-live="polite" variant="caption" color="danger" style={styles.error}>
+          {errorMessage}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: ROW_INSET,
+    paddingRight: SPACING.sm,
+  },
+  input: { flex: 1, minHeight: 48 },
+  error: {
+    marginLeft: ROW_INSET + ROW_DOT_SIZE + SPACING.md,
+    marginRight: ROW_INSET,
+    marginBottom: SPACING.md,
+  },
+});
