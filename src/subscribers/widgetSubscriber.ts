@@ -1,7 +1,7 @@
 import { buildWidgetSnapshot } from '@/lib/widgets/buildWidgetSnapshot';
 import type { AppContext } from '@/store/appContext';
 import { selectAreTitlesHidden, selectLocalization } from '@/store/selectors';
-import { getWidgetFormatter } from '@/store/widgetFormatter';
+import { selectWidgetSource } from '@/store/widgetSource';
 
 import { startOutputSubscriber } from './outputSubscriber';
 import type { Subscriber } from './subscriber';
@@ -15,13 +15,7 @@ export function startWidgetSubscriber(app: AppContext): Subscriber {
       selectAreTitlesHidden(state),
       selectLocalization(state),
     ],
-    buildOutput: (state) =>
-      buildWidgetSnapshot({
-        data: state.data,
-        today: state.today,
-        areTitlesHidden: selectAreTitlesHidden(state),
-        formatter: getWidgetFormatter(selectLocalization(state)),
-      }),
+    buildOutput: (state) => buildWidgetSnapshot(selectWidgetSource(state)),
     publishOutput: (snapshot) => app.services.widgetPublisher.publishSnapshot(snapshot),
   });
 }

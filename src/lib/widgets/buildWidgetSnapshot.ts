@@ -70,7 +70,7 @@ function buildDay(source: WidgetSource, date: IsoDate): WidgetDay {
     countSuffix,
     summary: formatter.summaries[state] ?? summary,
     items: visibleItems.map((item) => buildItem(source, item)),
-    overflowLabels,
+    overflowLabels: state === 'tasks' ? overflowLabels : [],
   };
 }
 

@@ -93,6 +93,7 @@ describe('with a passcode', () => {
       state: 'titlesHidden',
       openCount: 1,
       items: [],
+      overflowLabels: [],
     });
   });
 

@@ -10,4 +10,41 @@ export const widgets = {
   allDone: 'All done today',
   titlesHidden: 'Titles hidden',
   expired: 'Open Jotday to update',
+  guide: {
+    title: 'Widgets',
+    preview: 'Preview',
+    previewFooter: 'Widgets update as you check tasks off, and show the new day at midnight.',
+    sizes: {
+      small: 'Small',
+      medium: 'Medium',
+      large: 'Large',
+      lockScreen: 'Lock Screen',
+      count: 'Count',
+    },
+    titlesHidden: {
+      title: 'Task titles are hidden',
+      message: 'With a passcode on, widgets show only how many tasks are left.',
+      action: 'Passcode settings',
+    },
+    iosHomeScreen: {
+      title: 'Add to your Home Screen',
+      step1: 'Touch and hold an empty area of the Home Screen.',
+      step2: 'Tap Edit, then Add Widget. On older versions, tap +.',
+      step3: 'Search for Jotday, choose a size and tap Add Widget.',
+    },
+    iosLockScreen: {
+      title: 'Add to your Lock Screen',
+      step1: 'Touch and hold the Lock Screen, then tap Customise.',
+      step2: 'Tap the widget area next to the clock.',
+      step3: 'Choose Jotday and tap a widget.',
+    },
+    androidHomeScreen: {
+      title: 'Add to your home screen',
+      step1: 'Touch and hold an empty area of the home screen.',
+      step2: 'Tap Widgets and find Jotday.',
+      step3: 'Touch and hold a widget, then drag it into place.',
+    },
+    ipadFooter: 'Lock Screen widgets need iPadOS 17 or later.',
+    androidFooter: 'Some devices also let you add widgets to the lock screen.',
+  },
 } as const;

@@ -3,8 +3,15 @@ import { memoize, range } from 'es-toolkit';
 import type { Localization } from '@/i18n/localization';
 import { parseIsoDate, type IsoDate } from '@/lib/dates/isoDate';
 import { memoizeByReference } from '@/lib/memoizeByReference';
-import { MAX_WIDGET_ROW_COUNT, type WidgetFormatter } from '@/lib/widgets/buildWidgetSnapshot';
+import {
+  MAX_WIDGET_ROW_COUNT,
+  type WidgetFormatter,
+  type WidgetSource,
+} from '@/lib/widgets/buildWidgetSnapshot';
 import { getCategoryColors } from '@/theme/categoryColors';
+
+import type { AppState } from './appState';
+import { selectAreTitlesHidden, selectLocalization } from './selectors';
 
 function createWidgetFormatter({ t, formatDate, formatTime }: Localization): WidgetFormatter {
   return {
@@ -42,4 +49,14 @@ function createWidgetFormatter({ t, formatDate, formatTime }: Localization): Wid
 }
 
 /** Cached, because the snapshot is rebuilt on every edit and holds about 150 translated strings. */
-export const getWidgetFormatter = memoizeByReference(createWidgetFormatter);
+const getWidgetFormatter = memoizeByReference(createWidgetFormatter);
+
+/** Returns a new object on every call: compare its fields. */
+export function selectWidgetSource(state: AppState): WidgetSource {
+  return {
+    data: state.data,
+    today: state.today,
+    areTitlesHidden: selectAreTitlesHidden(state),
+    formatter: getWidgetFormatter(selectLocalization(state)),
+  };
+}
