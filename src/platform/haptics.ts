@@ -13,7 +13,7 @@ const ANDROID_EFFECTS = {
 };
 
 function playEffect(feedback: HapticFeedback): Promise<void> {
-  // On Android the other functions drive the vibrator directly and ignore the touch feedback setting.
+  // On Android the other functions call `Vibrator` directly instead of using system haptics.
   if (Platform.OS === 'android') {
     return ExpoHaptics.performAndroidHapticsAsync(ANDROID_EFFECTS[feedback]);
   }

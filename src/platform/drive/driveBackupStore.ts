@@ -25,7 +25,7 @@ async function listFiles(client: DriveClient): Promise<StoredBackup[]> {
     const response = await client.runWithBackoff(() => client.sendRequest({ method: 'GET', url }));
     const page = parseFilePage(response);
     files.push(...page.files);
-    // A short or empty page can have a successor. A concurrent upload can repeat a file on two pages.
+    // A short or empty page can have a successor, and a concurrent upload can repeat a file.
     if (!page.nextPageToken) return uniqBy(files, (file) => file.id);
     query.set('pageToken', page.nextPageToken);
   }

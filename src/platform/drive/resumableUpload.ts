@@ -75,7 +75,7 @@ async function resumeUpload(session: UploadSession): Promise<UploadStatus> {
   return status.isComplete ? status : sendChunk(session, status.receivedByteCount);
 }
 
-/** Creates one file in the app-data folder. Every retry stays in one session, so none duplicates it. */
+/** Creates exactly one file in the app-data folder: every retry uses the same session. */
 export async function uploadFile(
   client: DriveClient,
   fileName: string,
