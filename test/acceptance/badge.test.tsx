@@ -10,6 +10,6 @@ it('acceptance check 2: checking one of three tasks marks its row done and sets 
 
   await pressControl('checkbox', 'Eggs');
 
-  expect(screen.getByRole('checkbox', { name: 'Eggs' })).toBeChecked();
+  expect(await screen.findByRole('checkbox', { name: 'Eggs' })).toBeChecked();
   expect(services.notifier.badgeCount).toBe(2);
 });
