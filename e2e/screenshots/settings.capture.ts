@@ -50,6 +50,16 @@ test('language and font', async ({ page }) => {
   await captureState(page, 'settings/font-last');
 });
 
+test('fonts for another script', async ({ page }) => {
+  await openSettings(page);
+  await getButton(page, /^Language/).click();
+  await page.getByRole('radio', { name: '한국어' }).click();
+  // Labels are now Korean: the first button is Back, and the Font row shows the font's name.
+  await page.getByRole('button').first().click();
+  await getButton(page, /Poor Story/).click();
+  await captureState(page, 'settings/font-korean');
+});
+
 test('about', async ({ page }) => {
   await openSettings(page);
   await getButton(page, 'About').click();

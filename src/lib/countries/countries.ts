@@ -28,6 +28,16 @@ const NAME_FILE_LOADERS: Record<Language, () => unknown> = {
   id: (): unknown => require('@assets/countries/id.json'),
 };
 
+/** Common names that are not part of the CLDR name. */
+const SEARCH_ALIASES_BY_CODE: Record<string, string[]> = {
+  AE: ['UAE'],
+  CZ: ['Czech Republic'],
+  GB: ['UK', 'England', 'Great Britain'],
+  KR: ['한국'],
+  TR: ['Turkey'],
+  US: ['USA'],
+};
+
 function loadNamesByCode(language: Language): Readonly<Record<string, string>> {
   return NAME_FILE_LOADERS[language]() as Record<string, string>;
 }
@@ -44,13 +54,17 @@ export function getCountryName(code: string, language: Language): string | undef
 const getSearchEntries = memoize((language: Language) =>
   Object.entries(loadNamesByCode(language)).map(([code, name]) => ({
     country: { code, name },
-    searchNames: [name, getCountryName(code, 'en') ?? name].map(normalizeSearchText),
+    searchNames: [
+      name,
+      getCountryName(code, 'en') ?? name,
+      ...(SEARCH_ALIASES_BY_CODE[code] ?? []),
+    ].map(normalizeSearchText),
   })),
 );
 
 /**
- * Matches `query` against the translated name, the English name and the code. Names that start
- * with it come first, and a blank `query` lists every country.
+ * Matches `query` against the translated name, the English name, the aliases and the code. Names
+ * that start with it come first, and a blank `query` lists every country.
  */
 export function searchCountries(query: string, language: Language): Country[] {
   const searchText = normalizeSearchText(query.trim());

@@ -1,21 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { GroupedList } from '@/components/GroupedList';
+import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { useApp, useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
-import { THEME_SETTINGS } from '@/lib/settings/settings';
+import { THEME_SETTINGS, type ThemeSetting } from '@/lib/settings/settings';
 import { updateSettings } from '@/store/dataActions';
 import { FONTS } from '@/theme/fonts';
 
 import { LANGUAGE_ENDONYMS } from './languageNames';
 import { PickerRow } from './PickerRow';
 
+const THEME_ICONS: Record<ThemeSetting, IconName> = {
+  system: 'phone-portrait-outline',
+  light: 'sunny-outline',
+  dark: 'moon-outline',
+};
+
 export function AppearanceSection() {
   const app = useApp();
   const navigation = useNavigation();
   const { t } = useLocalization();
   const { fontId, handwritingOn, language, theme } = useAppState((state) => state.data.settings);
+
+  const themeOptions = THEME_SETTINGS.map((value) => ({
+    value,
+    icon: THEME_ICONS[value],
+    label: t(`settings.theme.${value}`),
+  }));
   return (
     <GroupedList title={t('settings.sections.appearance')}>
       <ListRow
@@ -29,7 +42,7 @@ export function AppearanceSection() {
       <PickerRow
         icon="contrast-outline"
         label={t('settings.theme.title')}
-        options={THEME_SETTINGS.map((value) => ({ value, label: t(`settings.theme.${value}`) }))}
+        options={themeOptions}
         value={theme}
         onChange={(value) => updateSettings(app, { theme: value })}
       />

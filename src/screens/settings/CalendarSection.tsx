@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { upperFirst } from 'es-toolkit';
 
 import { GroupedList } from '@/components/GroupedList';
 import { ListRow } from '@/components/ListRow';
@@ -26,7 +27,7 @@ export function CalendarSection() {
 
   const weekStartOptions = WEEK_STARTS.map((value) => ({
     value,
-    label: formatDate(getStartOfWeek(today, value), 'weekday'),
+    label: upperFirst(formatDate(getStartOfWeek(today, value), 'weekday')),
   }));
   return (
     <GroupedList title={t('settings.sections.calendar')} footer={holidayHint}>

@@ -1,16 +1,15 @@
 import { useRef, useState } from 'react';
-import { FlatList, View, type ScrollViewProps } from 'react-native';
+import { FlatList, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '@/components/EmptyState';
-import { RowDivider } from '@/components/GroupedList';
+import { GroupedListCell } from '@/components/GroupedListCell';
 import { Screen } from '@/components/screen/Screen';
 import { SearchField } from '@/components/SearchField';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useLocalization } from '@/hooks/useLocalization';
 import { searchCountries, type Country } from '@/lib/countries/countries';
-import { RADII, SPACING } from '@/theme/metrics';
-import { createStylesHook } from '@/theme/theme';
+import { SPACING } from '@/theme/metrics';
 
 import { CountryRow } from './CountryRow';
 import { SuggestedCountries } from './SuggestedCountries';
@@ -25,7 +24,6 @@ function renderScrollView(props: ScrollViewProps) {
 
 export function CountryScreen() {
   const { t, language } = useLocalization();
-  const styles = useStyles();
   const padding = useContentPadding();
   const listRef = useRef<FlatList<Country>>(null);
   const [query, setQuery] = useState('');
@@ -50,16 +48,9 @@ export function CountryScreen() {
         data={countries}
         keyExtractor={(country) => country.code}
         renderItem={({ item, index }) => (
-          <View
-            style={[
-              styles.row,
-              index === 0 && styles.firstRow,
-              index === countries.length - 1 && styles.lastRow,
-            ]}
-          >
-            {index > 0 && <RowDivider />}
+          <GroupedListCell index={index} rowCount={countries.length}>
             <CountryRow country={item} />
-          </View>
+          </GroupedListCell>
         )}
         ListHeaderComponent={
           query.trim() === '' ? <SuggestedCountries countries={countries} /> : null
@@ -82,9 +73,6 @@ export function CountryScreen() {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   searchBar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  row: { backgroundColor: colors.surface },
-  firstRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-}));
+});

@@ -1,6 +1,7 @@
+import { createFakeServices } from '@test/fakes/fakeServices';
 import { launchRuntime } from '@test/launchRuntime';
 
-import { setFont, setLanguage } from '../settingsActions';
+import { setBadgeOn, setFont, setLanguage } from '../settingsActions';
 
 describe('setLanguage', () => {
   it('keeps a font that covers the new language', async () => {
@@ -38,5 +39,29 @@ describe('setFont', () => {
     setFont(app, 2);
 
     expect(getState().data.settings).toMatchObject({ fontId: 2, handwritingOn: true });
+  });
+});
+
+describe('setBadgeOn', () => {
+  function launchWithoutPermission() {
+    const services = createFakeServices();
+    services.notifier.setPermission('undetermined');
+    return launchRuntime({ services });
+  }
+
+  it('requests notification permission when turning the badge on', async () => {
+    const { app, services } = await launchWithoutPermission();
+
+    await setBadgeOn(app, true);
+
+    expect(services.notifier.promptCount).toBe(1);
+  });
+
+  it('requests nothing when turning the badge off', async () => {
+    const { app, services } = await launchWithoutPermission();
+
+    await setBadgeOn(app, false);
+
+    expect(services.notifier.promptCount).toBe(0);
   });
 });

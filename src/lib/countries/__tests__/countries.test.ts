@@ -48,6 +48,10 @@ describe('searchCountries', () => {
     expect(searchNames('japan', 'ko')).toEqual(['일본']);
   });
 
+  it('matches a common name', () => {
+    expect(searchNames('한국', 'ko')).toEqual(['대한민국']);
+  });
+
   it('matches the country code', () => {
     expect(searchNames('gb')).toEqual(['United Kingdom']);
   });
