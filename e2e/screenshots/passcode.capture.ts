@@ -1,36 +1,12 @@
-import type { Page } from '@playwright/test';
-
+import {
+  enterDigits,
+  openPasscodeOptions,
+  resumeAfterTimeout,
+  setPasscode,
+  setVisibility,
+} from '../passcode';
 import { getButton, test } from '../preview';
 import { captureState, openOnDevice } from './capture';
-
-async function enterDigits(page: Page, digits: string) {
-  for (const digit of digits) await getButton(page, digit).click();
-}
-
-async function openPasscodeOptions(page: Page) {
-  await getButton(page, 'Settings').click();
-  await getButton(page, /^Passcode/).click();
-}
-
-async function setPasscode(page: Page) {
-  await openPasscodeOptions(page);
-  await getButton(page, 'Set passcode').click();
-  await enterDigits(page, '12341234');
-  await getButton(page, 'Change passcode').waitFor();
-}
-
-async function setVisibility(page: Page, visibilityState: DocumentVisibilityState) {
-  await page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibilityState);
-}
-
-async function resumeAfterTimeout(page: Page) {
-  await setVisibility(page, 'hidden');
-  await page.clock.fastForward(61_000);
-  await setVisibility(page, 'visible');
-}
 
 test('setup', async ({ page }) => {
   await openOnDevice(page, { query: 'screenLock=face' });

@@ -8,9 +8,7 @@ import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import { useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
 import { getLocalDate } from '@/lib/dates/wallClock';
-import type { AppState } from '@/store/appState';
 import type { EraseResult } from '@/store/lock/eraseActions';
-import { selectLocalization } from '@/store/selectors';
 
 interface EraseConfirmSheetProps {
   isOpen: boolean;
@@ -18,16 +16,6 @@ interface EraseConfirmSheetProps {
   message: string;
   onErase: () => Promise<EraseResult>;
   onClose: () => void;
-}
-
-/** Returns undefined when the data failed to load, because `lastBackupAt` is then unknown. */
-function selectLastBackupText(state: AppState): string | undefined {
-  if (state.loadStatus !== 'ready') return undefined;
-  const { t, formatRelativeDate } = selectLocalization(state);
-  const { lastBackupAt } = state.data.settings;
-  if (lastBackupAt === null) return t('passcode.erase.neverBackedUp');
-  const date = formatRelativeDate(getLocalDate(new Date(lastBackupAt)), state.today);
-  return t('passcode.erase.lastBackup', { date });
 }
 
 /** The confirmation that "Erase all data" and "Forgot passcode?" share. */
@@ -39,7 +27,6 @@ export function EraseConfirmSheet({
   onClose,
 }: EraseConfirmSheetProps) {
   const { t } = useLocalization();
-  const lastBackupText = useAppState(selectLastBackupText);
   const [status, setStatus] = useState<'idle' | 'erasing' | 'failed'>('idle');
   const failureTitle = t('passcode.erase.failedTitle');
 
@@ -82,13 +69,36 @@ export function EraseConfirmSheet({
             label={t('passcode.erase.erasedLabel')}
             description={t('passcode.erase.erasedDescription')}
           />
-          <ListRow
-            icon="cloud-outline"
-            label={t('passcode.erase.keptLabel')}
-            description={lastBackupText}
-          />
+          <BackupStatusRow />
         </GroupedList>
       )}
     </ConfirmSheet>
+  );
+}
+
+function BackupStatusRow() {
+  const { t, formatShortDate } = useLocalization();
+  const today = useAppState((state) => state.today);
+  const lastBackupAt = useAppState((state) => state.data.settings.lastBackupAt);
+  // After a failed load the settings are defaults, so a null `lastBackupAt` means unknown.
+  const isLoaded = useAppState((state) => state.loadStatus === 'ready');
+
+  if (isLoaded && lastBackupAt === null) {
+    return (
+      <ListRow
+        icon="cloud-offline-outline"
+        label={t('passcode.erase.noBackupLabel')}
+        description={t('passcode.erase.noBackupDescription')}
+      />
+    );
+  }
+
+  const date = lastBackupAt && formatShortDate(getLocalDate(new Date(lastBackupAt)), today);
+  return (
+    <ListRow
+      icon="cloud-done-outline"
+      label={t('passcode.erase.keptLabel')}
+      description={date ? t('passcode.erase.lastBackup', { date }) : undefined}
+    />
   );
 }

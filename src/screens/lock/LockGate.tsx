@@ -20,6 +20,7 @@ export function LockGate({ children }: { children: ReactNode }) {
   return (
     <>
       <View
+        testID="lockable-content"
         collapsable={false}
         aria-hidden={isContentHidden}
         style={[styles.content, isContentHidden && styles.hidden]}

@@ -1,10 +1,10 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Screen } from '@/components/screen/Screen';
 import { useApp } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
-import { showToast } from '@/store/dataActions';
+import { dismissToast, showToast } from '@/store/dataActions';
 import { setPasscode, turnOffPasscode, verifyPasscode } from '@/store/lock/passcodeActions';
 
 import { PasscodePrompt, type PromptResult } from './PasscodePrompt';
@@ -19,6 +19,9 @@ export function PasscodeEntryScreen({ route }: PasscodeEntryScreenProps) {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const [step, setStep] = useState<Step>({ name: mode === 'set' ? 'new' : 'current' });
+
+  // A toast would cover the bottom keys.
+  useEffect(() => dismissToast(app), [app]);
 
   function finishFlow() {
     navigation.goBack();

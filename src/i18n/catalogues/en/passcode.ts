@@ -7,7 +7,7 @@ export const passcode = {
     lockFooter: 'Jotday locks when it starts, and when you’ve been away for more than a minute.',
     titlesSection: 'Widgets and notifications',
     showTitles: 'Show titles',
-    titlesHiddenFooter: 'Widgets and notifications don’t show what your tasks are.',
+    titlesHiddenFooter: 'Task titles stay hidden outside the app.',
     titlesShownFooter:
       'Anyone who can see your widgets or notifications can read your task titles, without the passcode.',
   },
@@ -19,7 +19,7 @@ export const passcode = {
     new: 'Enter a new passcode',
     confirm: 'Enter it again to confirm',
   },
-  newPasscodeHint: 'If you forget it, you’ll have to erase Jotday’s data.',
+  newPasscodeHint: 'Forgetting it means erasing your data.',
   enteredDigits: 'Digits entered: {{entered}} of {{total}}',
   errors: {
     wrong: 'Wrong passcode. Try again.',
@@ -32,7 +32,7 @@ export const passcode = {
     title: 'Enter passcode',
     unreadableTitle: 'Jotday can’t check your passcode',
     unreadableMessage:
-      'This device’s secure storage didn’t respond. Your data is untouched. If it keeps happening, restart the device.',
+      'This device’s secure storage didn’t respond, so Jotday stays locked. If it keeps happening, restart the device.',
   },
   biometrics: {
     faceId: 'Unlock with Face ID',
@@ -54,10 +54,11 @@ export const passcode = {
     title: 'Erase all data?',
     message: 'Jotday starts over as if newly installed. This can’t be undone.',
     erasedLabel: 'Erased from this device',
-    erasedDescription: 'Tasks, categories, D-Days, settings and the passcode',
+    erasedDescription: 'Tasks, categories, D-Days, settings, passcode',
     keptLabel: 'Your backups are kept',
     lastBackup: 'Last cloud backup: {{date}}',
-    neverBackedUp: 'This device hasn’t made a cloud backup',
+    noBackupLabel: 'No cloud backup from this device',
+    noBackupDescription: 'Only a backup can bring erased data back',
     confirm: 'Erase all data',
     failedTitle: 'Erasing didn’t finish',
     failedMessage: 'Some data may still be on this device. Try again.',
