@@ -2,15 +2,16 @@ import { groupBy, memoize, partition, sortBy, sumBy } from 'es-toolkit';
 
 import { getMonth, getMonthRange, type IsoDate, type IsoMonth } from '@/lib/dates/isoDate';
 import { memoizeByReference } from '@/lib/memoizeByReference';
-import type { AppData, Series, Task } from '@/lib/model/types';
+import type { AppData, Series, Task, TaskContent } from '@/lib/model/types';
 import { listOccurrenceDates } from '@/lib/recurrence/occurrenceDates';
 
-import { pickContent } from './taskContent';
 import { listTasksOnDate } from './taskIndex';
 
 export type ChecklistData = Pick<AppData, 'tasks' | 'series'>;
 
 const NO_OCCURRENCES: readonly Task[] = [];
+/** A computed occurrence gets real timestamps when it is stored. */
+const UNSTORED_TIMESTAMP = '1970-01-01T00:00:00.000Z';
 
 /** Identifies a checklist item. An occurrence has the same key whether computed or stored. */
 export function getItemKey({ id, seriesId, date }: Pick<Task, 'id' | 'seriesId' | 'date'>): string {
@@ -29,18 +30,22 @@ export function countOpenTasks(items: readonly Task[]): number {
   return sumBy(items, (item) => (item.done ? 0 : 1));
 }
 
+/** It runs thousands of times for one month, so it copies fields without an object spread. */
 export function createComputedOccurrence(series: Series, date: IsoDate): Task {
-  const timestamp = `${series.anchorDate}T00:00:00.000Z`;
   return {
     id: getOccurrenceKey(series.id, date),
-    ...pickContent(series),
+    title: series.title,
+    note: series.note,
+    time: series.time,
+    categoryId: series.categoryId,
+    reminderOffsetMin: series.reminderOffsetMin,
     date,
     done: false,
     doneAt: null,
     seriesId: series.id,
     sortOrder: 0,
-    createdAt: timestamp,
-    updatedAt: timestamp,
+    createdAt: UNSTORED_TIMESTAMP,
+    updatedAt: UNSTORED_TIMESTAMP,
   };
 }
 
@@ -58,9 +63,10 @@ const getChecklistQuery = memoizeByReference((seriesList: readonly Series[]) => 
   const seriesIndexes = new Map<string | null, number>(
     seriesList.map((series, index) => [series.id, index]),
   );
+  const seriesByTime = sortBy(seriesList, [getTimeSortKey]);
   const getOccurrencesByDate = memoize((month: IsoMonth) =>
     groupBy(
-      seriesList.flatMap((series) => getSeriesExpander(series)(month)),
+      seriesByTime.flatMap((series) => getSeriesExpander(series)(month)),
       (occurrence) => occurrence.date,
     ),
   );
@@ -73,13 +79,18 @@ const getChecklistQuery = memoizeByReference((seriesList: readonly Series[]) => 
   return (date: IsoDate, stored: readonly Task[]) => getDayMerger(date)(stored);
 });
 
+function getTimeSortKey({ time }: TaskContent): string {
+  return time ?? '';
+}
+
+/** `computed` is already in checklist order. */
 function mergeDayItems(
   stored: readonly Task[],
   computed: readonly Task[],
   seriesIndexes: ReadonlyMap<string | null, number>,
 ): readonly Task[] {
   const [plainTasks, storedOccurrences] = partition(stored, (task) => task.seriesId === null);
-  if (computed.length === 0 && storedOccurrences.length === 0) return stored;
+  if (storedOccurrences.length === 0) return computed.length > 0 ? computed.concat(stored) : stored;
 
   const storedSeriesIds = new Set(storedOccurrences.map((task) => task.seriesId));
   const occurrences = computed
@@ -87,7 +98,7 @@ function mergeDayItems(
     .concat(storedOccurrences);
   // The series index breaks ties, so that a row stays in position when checking it stores it.
   return sortBy(occurrences, [
-    (occurrence) => occurrence.time ?? '',
+    getTimeSortKey,
     (occurrence) => seriesIndexes.get(occurrence.seriesId),
   ]).concat(plainTasks);
 }
