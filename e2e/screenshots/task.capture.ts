@@ -83,3 +83,15 @@ for (const device of ['smallPhone', 'tabletLandscape'] as const) {
     await captureState(page, `task/${device}`);
   });
 }
+
+test('yearly suggestion', async ({ page }) => {
+  await openOnDevice(page);
+  await getButton(page, /^Return library/).click();
+  await page.getByLabel('Title').fill('Our wedding day');
+  await getButton(page, /^Date/).click();
+  await getButton(page, 'November 2027').click();
+  await getButton(page, 'Previous year').click();
+  await getButton(page, 'June').click();
+  await getButton(page, /June 6, 2026/).click();
+  await captureState(page, 'task/yearly-suggestion');
+});

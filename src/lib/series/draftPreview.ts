@@ -1,10 +1,12 @@
-import { addDays, type IsoDate } from '@/lib/dates/isoDate';
+import { addDays, countDaysBetween, type IsoDate } from '@/lib/dates/isoDate';
 import { getLocalDate, getLocalTime, type ClockTime } from '@/lib/dates/wallClock';
 import type { ReminderOffsetMin, Series } from '@/lib/model/types';
 import { findNextOccurrenceDate } from '@/lib/recurrence/occurrenceDates';
 import { getReminderInstant } from '@/lib/reminders/reminderTime';
 
 import { getDraftChanges, toSeries, type DraftSource, type TaskDraft } from './taskDraft';
+
+const MAX_DAYS_PER_YEAR = 366;
 
 export interface ReminderPreview {
   /**
@@ -62,4 +64,13 @@ export function previewReminder(
 
 function createPreview(status: ReminderPreview['status'], instant: Date): ReminderPreview {
   return { status, date: getLocalDate(instant), time: getLocalTime(instant) };
+}
+
+/** True for an open task that does not repeat and is dated more than a year before `today`. */
+export function isLikelyAnniversary(
+  { item }: DraftSource,
+  draft: TaskDraft,
+  today: IsoDate,
+): boolean {
+  return !item.done && !draft.recurrence && countDaysBetween(draft.date, today) > MAX_DAYS_PER_YEAR;
 }

@@ -18,6 +18,7 @@ import { DateTimeFields } from './DateTimeFields';
 import { DeleteScopeSheet } from './DeleteScopeSheet';
 import { EditScopeSheet } from './EditScopeSheet';
 import { OptionFields } from './OptionFields';
+import { YearlyRepeatSuggestion } from './repeat/YearlyRepeatSuggestion';
 import { TextFields } from './TextFields';
 import { useTaskForm } from './useTaskForm';
 
@@ -59,6 +60,7 @@ export function TaskForm({ source, isItemRemoved }: TaskFormProps) {
     >
       <TextFields form={form} />
       <DateTimeFields form={form} />
+      <YearlyRepeatSuggestion form={form} />
       <OptionFields form={form} />
       <Button variant="destructiveRow" label={t('task.deleteTask')} onPress={requestDelete} />
       <EditScopeSheet

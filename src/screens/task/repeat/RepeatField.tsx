@@ -14,7 +14,7 @@ import { RepeatPicker } from './RepeatPicker';
 import { formatInterval, listRepeatDetails } from './repeatText';
 
 /** Fixed, so that the frequency control stays in position when the options below it change. */
-const CUSTOM_SHEET_HEIGHT = 500;
+const CUSTOM_SHEET_HEIGHT = 504;
 
 export function RepeatField({ form: { source, draft, errors, setField } }: TaskFieldsProps) {
   const localization = useLocalization();
