@@ -51,7 +51,10 @@ function createPhoneProject(platform) {
         { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
       ],
     },
-    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/nativeModules.ts',
+      '<rootDir>/test/setup/cleanup.ts',
+    ],
   };
 }
 

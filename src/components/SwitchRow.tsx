@@ -19,7 +19,7 @@ export function SwitchRow({ isOn, onChange, disabled, ...rowProps }: SwitchRowPr
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.label}
+          accessibilityLabel={rowProps.label}
           value={isOn}
           onValueChange={onChange}
           disabled={disabled}

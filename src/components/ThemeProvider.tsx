@@ -6,7 +6,8 @@ import { useColorScheme, View } from 'react-native';
 
 import { useApp, useAppState } from '@/hooks/useApp';
 import { useFontStatus } from '@/hooks/useFont';
-import { FONTS } from '@/theme/fonts';
+import { useLocalization } from '@/hooks/useLocalization';
+import { getFont } from '@/theme/fonts';
 import { createTheme, ThemeContext } from '@/theme/theme';
 
 /** Renders nothing, and keeps the splash screen up, until the settings and fonts have loaded. */
@@ -14,7 +15,8 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const { device, lifecycle } = useApp().services;
   const hasSettings = useAppState((state) => state.loadStatus !== 'loading');
   const themeSetting = useAppState((state) => state.data.settings.theme);
-  const font = useAppState((state) => FONTS[state.data.settings.fontId]);
+  const fontId = useAppState((state) => state.data.settings.fontId);
+  const font = getFont(fontId, useLocalization().language);
   const usesFont = useAppState((state) => state.data.settings.handwritingOn);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const fontStatus = useFontStatus(font.family, hasSettings && usesFont ? font.asset : null);

@@ -2,7 +2,9 @@ import { isLoaded, loadAsync, type FontSource } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import type { FontId } from '@/lib/settings/fontCoverage';
-import { FONTS, type HandwritingFont } from '@/theme/fonts';
+import { getFont, type HandwritingFont } from '@/theme/fonts';
+
+import { useLocalization } from './useLocalization';
 
 type FontStatus = 'loading' | 'loaded' | 'failed';
 
@@ -29,6 +31,6 @@ export function useFontStatus(family: string, asset: FontSource | null): FontSta
 
 /** Loads the font, and returns null until it can be drawn. */
 export function useHandwritingFont(fontId: FontId): HandwritingFont | null {
-  const font = FONTS[fontId];
+  const font = getFont(fontId, useLocalization().language);
   return useFontStatus(font.family, font.asset) === 'loaded' ? font : null;
 }

@@ -10,6 +10,7 @@ import zenKurenaido from '@expo-google-fonts/zen-kurenaido/400Regular/ZenKurenai
 
 import lxgwWenKai from '@assets/fonts/LXGWWenKai-Regular.ttf';
 import type { FontId } from '@/lib/settings/fontCoverage';
+import type { Language } from '@/lib/settings/languages';
 
 export interface HandwritingFont {
   name: string;
@@ -41,5 +42,15 @@ export const FONTS: Record<FontId, HandwritingFont> = {
   7: defineFont('Gaegu', gaegu, 1.15, 1.3),
   8: defineFont('Nanum Pen Script', nanumPenScript, 1.26, 1.25),
   9: defineFont('Zen Kurenaido', zenKurenaido, 1.06, 1.45),
-  10: defineFont('LXGW WenKai', lxgwWenKai, 1, 1.4),
+  10: defineFont('LXGW WenKai', lxgwWenKai, 1, 1.42),
 };
+
+/** Stacked marks, as in Ẳ and ปี๊, need taller lines in these fonts. */
+const FONT_OVERRIDES: Partial<Record<Language, Partial<typeof FONTS>>> = {
+  vi: { 1: { ...FONTS[1], lineHeightRatio: 1.72 } },
+  th: { 5: { ...FONTS[5], lineHeightRatio: 2.05 } },
+};
+
+export function getFont(fontId: FontId, language: Language): HandwritingFont {
+  return FONT_OVERRIDES[language]?.[fontId] ?? FONTS[fontId];
+}
