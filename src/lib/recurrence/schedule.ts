@@ -1,4 +1,4 @@
-import { memoize, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import {
   countDaysInMonth,
@@ -31,9 +31,6 @@ export interface Schedule {
 /** Monday, the default of RFC 5545. It is fixed so that the week start setting moves nothing. */
 const PERIOD_WEEK_START: Weekday = 1;
 
-/** Every series in a month asks for the same few dates. */
-const getCachedDate = memoize(fromEpochDay);
-
 export function createSchedule(series: Series): Schedule {
   const { anchorDate, intervalCount, weekdays, calendarSystem } = series;
   switch (series.rule) {
@@ -56,7 +53,7 @@ function createDaySchedule(start: IsoDate, daysPerPeriod: number, dayOffsets: nu
     getPeriodIndex: (date) => Math.floor((toEpochDay(date) - firstEpochDay) / daysPerPeriod),
     listPeriodDates: (periodIndex) =>
       dayOffsets.map((offset) =>
-        getCachedDate(firstEpochDay + periodIndex * daysPerPeriod + offset),
+        fromEpochDay(firstEpochDay + periodIndex * daysPerPeriod + offset),
       ),
   };
 }
