@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit';
+
 import type { ProgressListener } from '@/lib/backup/progress';
 import type { AppData } from '@/lib/model/types';
 import type { KeyValueStore } from '@/services/keyValueStore';
@@ -7,8 +9,11 @@ import { listChunkKeys, type Manifest, type PartitionEntry } from './storageInde
 import { getChunkKey } from './storageKeys';
 import type { WriteBuffer } from './writeBuffer';
 
-function getPartitions({ tasks, ...otherPartitions }: AppData): Record<string, unknown> {
-  return { ...otherPartitions, ...tasks };
+/** In UTF-16 code units. */
+const LENGTH_PER_PROGRESS_REPORT = 1024 * 1024;
+
+function getPartitions({ tasks, ...otherPartitions }: AppData): Map<string, unknown> {
+  return new Map<string, unknown>([...Object.entries(otherPartitions), ...Object.entries(tasks)]);
 }
 
 /** Rejects when a partition is missing or damaged. Records are not validated: that is too slow. */
@@ -53,23 +58,31 @@ export async function writePartitions(
   { generation, revision, base, onProgress }: WriteOptions,
 ): Promise<Manifest> {
   const partitions = getPartitions(data);
-  const basePartitions = base ? getPartitions(base.data) : {};
+  const basePartitions = base && getPartitions(base.data);
   const manifest: Record<string, PartitionEntry> = {};
   const changedNames: string[] = [];
-  for (const name of Object.keys(partitions)) {
+  for (const [name, partition] of partitions) {
     const baseEntry = base?.manifest[name];
-    if (baseEntry && basePartitions[name] === partitions[name]) manifest[name] = baseEntry;
+    if (baseEntry && basePartitions?.get(name) === partition) manifest[name] = baseEntry;
     else changedNames.push(name);
   }
 
+  let unreportedLength = 0;
   for (const [nameIndex, name] of changedNames.entries()) {
-    const text = JSON.stringify(partitions[name]);
+    const text = JSON.stringify(partitions.get(name));
     const chunks = splitIntoChunks(text);
     for (const [chunkIndex, chunk] of chunks.entries()) {
       await buffer.addValue(getChunkKey(generation, name, revision, chunkIndex), chunk);
     }
     manifest[name] = [revision, chunks.length, text.length];
-    onProgress?.((nameIndex + 1) / changedNames.length);
+
+    unreportedLength += text.length;
+    if (onProgress && unreportedLength >= LENGTH_PER_PROGRESS_REPORT) {
+      unreportedLength = 0;
+      onProgress((nameIndex + 1) / changedNames.length);
+      // Each report renders, and React throws after 50 nested renders in one event-loop turn.
+      await delay(0);
+    }
   }
   return manifest;
 }

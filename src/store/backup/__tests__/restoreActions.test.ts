@@ -116,6 +116,20 @@ describe('restoreBackup', () => {
     expect(getState().data.settings).toMatchObject({ ...settings, theme: 'dark' });
   });
 
+  it('reports progress once per megabyte, not once per month', async () => {
+    const { app } = await launchWithLocalData();
+    const tasks = Array.from({ length: 100 }, (_, index) =>
+      buildTask({ date: `${2000 + index}-01-01`, note: 'a'.repeat(21_000) }),
+    );
+    const events: (number | string)[] = [];
+    setTimeout(() => events.push('timer'), 0);
+
+    await restoreBackup(app, buildParsedBackup({ tasks }), (fraction) => events.push(fraction));
+
+    // The 100 months follow four other partitions.
+    expect(events).toEqual([54 / 104, 'timer', 1]);
+  });
+
   it('dismisses a pending Undo', async () => {
     const { app, getState } = await launchWithLocalData();
     showToast(app, { message: 'Deleted' });
@@ -160,7 +174,9 @@ describe('restoreBackup', () => {
   it('is not overwritten by the save of an edit made while it commits', async () => {
     const { app, services, waitUntilIdle } = await launchWithLocalData();
 
-    await restoreBackup(app, FIRST_BACKUP, () => updateSettings(app, { weekStart: 1 }));
+    const restore = restoreBackup(app, FIRST_BACKUP);
+    updateSettings(app, { weekStart: 1 });
+    await restore;
     await waitUntilIdle();
 
     expect(listTaskTitles((await launchRuntime({ services })).app)).toEqual(['First']);
