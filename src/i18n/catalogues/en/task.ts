@@ -71,13 +71,13 @@ export const task = {
   },
   reminder: {
     offsets: {
-      0: 'At the time',
-      5: '5 min before',
-      10: '10 min before',
-      30: '30 min before',
-      60: '1 hour before',
-      1440: '1 day before',
-      2880: '2 days before',
+      min0: 'At the time',
+      min5: '5 min before',
+      min10: '10 min before',
+      min30: '30 min before',
+      min60: '1 hour before',
+      min1440: '1 day before',
+      min2880: '2 days before',
     },
     allDayHint: 'An all-day task counts as {{time}}.',
     preview: {

@@ -30,7 +30,7 @@ export function ReminderField({ form: { source, draft, setField } }: TaskFieldsP
         value={
           reminderOffsetMin === null
             ? t('common.none')
-            : t(`task.reminder.offsets.${reminderOffsetMin}`)
+            : t(`task.reminder.offsets.min${reminderOffsetMin}`)
         }
         accessory="picker"
         onPress={() => setIsOpen(true)}

@@ -62,7 +62,7 @@ export function ReminderPicker({ source, draft, onSelect }: ReminderPickerProps)
           {REMINDER_OFFSETS_MIN.map((offsetMin) => (
             <OptionRow
               key={offsetMin}
-              label={t(`task.reminder.offsets.${offsetMin}`)}
+              label={t(`task.reminder.offsets.min${offsetMin}`)}
               description={isDenied ? undefined : formatPreview(offsetMin)}
               isSelected={offsetMin === draft.reminderOffsetMin}
               disabled={isDenied}
