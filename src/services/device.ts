@@ -2,6 +2,10 @@ import type { DeviceLocale } from '@/lib/settings/settings';
 
 export type DeviceType = 'iphone' | 'ipad' | 'androidPhone' | 'androidTablet';
 
+export function isAppleDevice(type: DeviceType): boolean {
+  return type === 'iphone' || type === 'ipad';
+}
+
 export interface Device {
   readonly type: DeviceType;
   getLocale(): DeviceLocale;

@@ -85,6 +85,10 @@ export function listConsecutiveDates(start: IsoDate, dayCount: number): IsoDate[
   return Array.from({ length: dayCount }, (_, index) => fromEpochDay(firstEpochDay + index));
 }
 
+export function listWeekDates(date: IsoDate, weekStart: Weekday): IsoDate[] {
+  return listConsecutiveDates(getStartOfWeek(date, weekStart), DAYS_PER_WEEK);
+}
+
 export function getMonth(date: IsoDate): IsoMonth {
   return date.slice(0, 7);
 }
