@@ -32,6 +32,8 @@ export interface Localization {
   uses24HourClock: boolean | null;
   t: Translator;
   formatDate: (date: IsoDate, style: DateStyle) => string;
+  /** Example: `Nov 17`. Includes the year when it is not that of `today`. */
+  formatMonthDay: (date: IsoDate, today: IsoDate) => string;
   /** Example: `Wed, Nov 17`. Includes the year when it is not that of `today`. */
   formatShortDate: (date: IsoDate, today: IsoDate) => string;
   /** Returns `Yesterday`, `Today` or `Tomorrow`, or null for any other date. */
@@ -74,6 +76,8 @@ function createLocalization(language: Language, deviceLocale: DeviceLocale): Loc
     uses24HourClock,
     t,
     formatDate,
+    formatMonthDay: (date, today) =>
+      formatDate(date, isSameYear(date, today) ? 'monthDay' : 'monthDayYear'),
     formatShortDate,
     getRelativeDayName,
     formatRelativeDate: (date, today) =>

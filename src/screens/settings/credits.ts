@@ -1,7 +1,7 @@
 import mitLicense from '@assets/licenses/MIT.json';
 import openFontLicense from '@assets/licenses/OFL-1.1.json';
 import unicodeLicense from '@assets/licenses/Unicode-3.0.json';
-import type { settings } from '@/i18n/catalogues/en/settings';
+import type { en } from '@/i18n/catalogues/en';
 import { FONT_IDS, type FontId } from '@/lib/settings/fontCoverage';
 import { FONTS } from '@/theme/fonts';
 
@@ -9,7 +9,7 @@ import { FONTS } from '@/theme/fonts';
 export interface Credit {
   name: string;
   /** The catalogue key that describes what the app uses the work for. */
-  purposeKey?: keyof typeof settings.about.purposes;
+  purposeKey?: keyof typeof en.settings.about.purposes;
   copyright: string;
   license: { title: string; paragraphs: string[] };
 }
