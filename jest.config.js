@@ -1,3 +1,6 @@
+// Expected instants are written for UTC. A test that needs another zone sets it.
+process.env.TZ = 'UTC';
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

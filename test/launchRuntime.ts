@@ -39,3 +39,5 @@ export async function launchRuntime(options?: LaunchOptions) {
   await runtime.waitUntilIdle();
   return runtime;
 }
+
+export type LaunchedRuntime = Awaited<ReturnType<typeof launchRuntime>>;

@@ -3,13 +3,13 @@ import { Dimensions } from 'react-native';
 
 import { App } from '@/App';
 
-import { launchRuntime, type LaunchOptions } from './launchRuntime';
+import { launchRuntime, type LaunchedRuntime, type LaunchOptions } from './launchRuntime';
 
 const PHONE_WINDOW = { width: 390, height: 844 };
 
 configure({ asyncUtilTimeout: 10_000 });
 
-let runtime: Awaited<ReturnType<typeof launchRuntime>> | undefined;
+let runtime: LaunchedRuntime | undefined;
 
 afterEach(() => {
   runtime = undefined;
