@@ -4,13 +4,20 @@ import {
   StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useCalendarRequest } from '@/hooks/useCalendarRequest';
 import { useTheme } from '@/theme/theme';
 
 import { rootStack } from './rootStack';
 
-const StackNavigation = createStaticNavigation(rootStack);
+const StackNavigation = createStaticNavigation(
+  rootStack.with(function RootNavigator({ Navigator }) {
+    const animation = useReducedMotion() ? 'fade' : 'default';
+    // Screens draw their own header, which is the same on both platforms.
+    return <Navigator screenOptions={{ headerShown: false, animation }} />;
+  }),
+);
 
 export function Navigation() {
   const { scheme, colors } = useTheme();

@@ -20,8 +20,6 @@ import { WidgetsGuideScreen } from '@/screens/widgets/WidgetsGuideScreen';
 
 export const rootStack = createNativeStackNavigator({
   initialRouteName: 'Calendar',
-  // Screens draw their own header, which is the same on both platforms.
-  screenOptions: { headerShown: false },
   screens: {
     Backup: BackupScreen,
     Calendar: CalendarScreen,

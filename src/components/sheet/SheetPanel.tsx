@@ -2,13 +2,14 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Easing, useSharedValue } from 'react-native-reanimated';
+import Animated, { Easing, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/useBackButton';
 import { useCalendarRequest } from '@/hooks/useCalendarRequest';
 import { useOpenEditorRegistration } from '@/hooks/useOpenEditorRegistration';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/theme/metrics';
+import { FADE_IN } from '@/theme/motion';
 import { createStylesHook } from '@/theme/theme';
 
 import { DRAG_INDICATOR_HEIGHT, DragIndicator } from '../DragIndicator';
@@ -44,6 +45,7 @@ export function SheetPanel({
   const { marginHorizontal, maxHeight, paddingBottom } = useSheetBounds();
   const setOpenSheetCount = use(SetOpenSheetCountContext);
   const sheetRef = useRef<BottomSheet>(null);
+  const isMotionReduced = useReducedMotion();
   const sheetIndex = useSharedValue(-1);
   const [phase, setPhase] = useState<'measuring' | 'opening' | 'open' | 'hidden'>('measuring');
   const notifyHidden = useEffectEvent(onHidden);
@@ -75,7 +77,8 @@ export function SheetPanel({
   }, [isOpen, phase]);
 
   return (
-    <View
+    <Animated.View
+      entering={isMotionReduced ? FADE_IN : undefined}
       role="dialog"
       aria-modal={isOpen}
       aria-hidden={!isOpen}
@@ -110,7 +113,7 @@ export function SheetPanel({
           <View style={[styles.content, { height, maxHeight, paddingBottom }]}>{children}</View>
         </BottomSheetView>
       </BottomSheet>
-    </View>
+    </Animated.View>
   );
 }
 
