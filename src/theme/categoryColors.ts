@@ -10,7 +10,7 @@ import { COLORS, type ColorScheme } from './colors';
 extend([a11yPlugin, mixPlugin]);
 
 const MIN_TEXT_CONTRAST = 5;
-const MIN_DARK_MARKER_CONTRAST = 4.5;
+const MIN_DARK_MARKER_CONTRAST = 3.2;
 const LIGHTNESS_STEP = 0.02;
 
 /** All values are opaque `#rrggbb`. */

@@ -6,6 +6,7 @@ import { SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/theme';
 
 import { QuickEntrySheet } from '../quickEntry/QuickEntrySheet';
+import { BottomFade } from './BottomFade';
 import { CalendarHeader } from './CalendarHeader';
 import { useCalendarLayout } from './calendarLayout';
 import { CalendarToolbar } from './CalendarToolbar';
@@ -27,6 +28,7 @@ export function CalendarScreen() {
         </View>
         <View style={hasTwoColumns ? styles.dayColumn : styles.content}>
           <DayPanel />
+          <BottomFade />
         </View>
         <CalendarToolbar />
       </View>

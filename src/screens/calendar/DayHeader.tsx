@@ -13,6 +13,10 @@ import { MoveUnfinishedButton } from './MoveUnfinishedButton';
 
 const SEPARATOR = ' · ';
 
+function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export function DayHeader({ date, items }: { date: IsoDate; items: readonly Task[] }) {
   const { t, formatDate, formatShortDate, getRelativeDayName } = useLocalization();
   const today = useAppState((state) => state.today);
@@ -31,10 +35,10 @@ export function DayHeader({ date, items }: { date: IsoDate; items: readonly Task
         <Text variant="caption" color="secondaryText">
           {dateText}
           {items.length > 0 && SEPARATOR}
-          {openCount > 0 && t('calendar.openCountCaption', { count: openCount })}
+          {openCount > 0 && preventWrapping(t('calendar.openCountCaption', { count: openCount }))}
           {items.length > 0 && openCount === 0 && (
             <Text variant="captionStrong" color="accent">
-              {t('common.allDone')}
+              {preventWrapping(t('common.allDone'))}
             </Text>
           )}
         </Text>

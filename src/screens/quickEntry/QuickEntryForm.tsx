@@ -5,9 +5,11 @@ import { DatePicker } from '@/components/calendar/DatePicker';
 import { SheetHeader } from '@/components/sheet/SheetHeader';
 import { SheetScrollView } from '@/components/sheet/SheetScrollView';
 import { Toast } from '@/components/Toast';
-import { useApp } from '@/hooks/useApp';
+import { useApp, useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { IsoDate } from '@/lib/dates/isoDate';
+import { listChecklistItems } from '@/lib/tasks/checklist';
+import { selectDate } from '@/store/calendarActions';
 import { addTasks } from '@/store/taskActions';
 
 import { CategoryPicker } from '../categories/CategoryPicker';
@@ -20,18 +22,23 @@ interface QuickEntryFormProps {
   onDone: () => void;
 }
 
-/** A picker takes the place of the list, not of the field, so the keyboard stays open. */
+/** A picker replaces the list, not the field, so the keyboard stays open. */
 export function QuickEntryForm({ inputRef, onDone }: QuickEntryFormProps) {
   const app = useApp();
   const { t } = useLocalization();
   const [date, setDate] = useState(app.store.getState().selectedDate);
   const [categoryId, setCategoryId] = useState<string | null>(null);
   const [openPicker, setOpenPicker] = useState<EntryPicker | null>(null);
-  const [addedCount, setAddedCount] = useState(0);
+  const [initialData] = useState(app.store.getState().data);
+  const addedCount = useAppState(
+    ({ data }) =>
+      listChecklistItems(data, date).length - listChecklistItems(initialData, date).length,
+  );
 
   function saveTitles(titles: string[]) {
     addTasks(app, { titles, date, categoryId });
-    setAddedCount((count) => count + titles.length);
+    // Closing the sheet then reveals the new tasks.
+    selectDate(app, date);
     setOpenPicker(null);
   }
 
@@ -41,12 +48,12 @@ export function QuickEntryForm({ inputRef, onDone }: QuickEntryFormProps) {
     inputRef.current?.focusField();
   }
 
-  function selectDate(selectedDate: IsoDate) {
+  function changeDate(selectedDate: IsoDate) {
     setDate(selectedDate);
     showPicker(null);
   }
 
-  function selectCategory(selectedId: string | null) {
+  function changeCategory(selectedId: string | null) {
     setCategoryId(selectedId);
     showPicker(null);
   }
@@ -68,11 +75,11 @@ export function QuickEntryForm({ inputRef, onDone }: QuickEntryFormProps) {
         {openPicker === null && <EntryList key={date} date={date} />}
         {openPicker === 'date' && (
           <SheetScrollView>
-            <DatePicker value={date} onChange={selectDate} />
+            <DatePicker value={date} onChange={changeDate} />
           </SheetScrollView>
         )}
         {openPicker === 'category' && (
-          <CategoryPicker value={categoryId} onChange={selectCategory} />
+          <CategoryPicker value={categoryId} onChange={changeCategory} />
         )}
         {openPicker === null && <Toast />}
       </View>

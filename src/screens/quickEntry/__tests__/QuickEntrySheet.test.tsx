@@ -74,6 +74,17 @@ it('applies the chosen date and category to every following line', async () => {
   ]);
 });
 
+it('shows the date that received a task after closing', async () => {
+  await openQuickEntry();
+  await pressButton('Date: Today');
+  await pressButton(/January 20, 2027/);
+  await changeText('New task', 'Milk\n');
+
+  await pressButton('Done');
+
+  expect(screen.getByTestId('day-cell-2027-01-20')).toBeSelected();
+});
+
 it('undoes a paste and keeps the line typed after it', async () => {
   await openQuickEntry();
   await changeText('New task', 'Milk\nEggs');
