@@ -10,17 +10,18 @@ import { getRuntime } from '@/runtime';
 import { UnexpectedErrorScreen } from '@/screens/errors/UnexpectedErrorScreen';
 import { LockGate } from '@/screens/lock/LockGate';
 import type { Services } from '@/services/services';
+import { saveData } from '@/store/loadActions';
 
 export function App({ services }: { services: Services }) {
-  const runtime = getRuntime(services);
+  const { app } = getRuntime(services);
 
   async function restartApp() {
-    await runtime.waitUntilIdle();
+    await saveData(app);
     await services.lifecycle.reloadApp();
   }
 
   return (
-    <AppReactContext value={runtime.app}>
+    <AppReactContext value={app}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { RADII, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/theme';
 
+import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
 /** The horizontal padding of a row in a grouped list. */
@@ -21,7 +22,6 @@ interface GroupedListProps {
 export function GroupedList({ title, footer, errorMessage, children }: GroupedListProps) {
   const styles = useStyles();
   const rows = Children.toArray(children).filter((row) => isValidElement(row));
-  const footerText = errorMessage ?? footer;
   return (
     <View style={styles.group}>
       {title !== undefined && (
@@ -37,14 +37,10 @@ export function GroupedList({ title, footer, errorMessage, children }: GroupedLi
           </Fragment>
         ))}
       </View>
-      {footerText !== undefined && (
-        <Text
-          aria-live="polite"
-          variant="caption"
-          color={errorMessage ? 'danger' : 'secondaryText'}
-          style={styles.caption}
-        >
-          {footerText}
+      {errorMessage !== undefined && <ErrorText message={errorMessage} style={styles.caption} />}
+      {errorMessage === undefined && footer !== undefined && (
+        <Text variant="caption" color="secondaryText" style={styles.caption}>
+          {footer}
         </Text>
       )}
     </View>

@@ -1,7 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
 import { Notice } from '@/components/Notice';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { BackupTarget } from '@/lib/settings/settings';
 import type { BackupFailure } from '@/store/backup/backupResult';
@@ -18,9 +16,7 @@ export function FailureNotice({ failure, target, onRetry }: FailureNoticeProps) 
   const { t } = useLocalization();
   const { title, message } = describeFailure(t, failure, target);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Notice

@@ -1,11 +1,11 @@
-import { useEffect, type ComponentProps } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { type ComponentProps } from 'react';
 
 import { GroupedList } from '@/components/GroupedList';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { Translator } from '@/i18n/translator';
 
@@ -29,9 +29,7 @@ export function RestoreSheet({ step, onClose, onOpenWidgetsGuide }: RestoreSheet
   const { t } = useLocalization();
   const content = step ? getStepContent(t, step, onOpenWidgetsGuide) : CLOSED_CONTENT;
 
-  useEffect(() => {
-    if (content.title) AccessibilityInfo.announceForAccessibility(content.title);
-  }, [content.title]);
+  useAnnouncement(content.title);
 
   return <ConfirmSheet isOpen={step !== null} onClose={onClose} {...content} />;
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryDot } from '@/components/CategoryDot';
+import { ErrorText } from '@/components/ErrorText';
 import { ROW_INSET } from '@/components/GroupedList';
-import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useLocalization } from '@/hooks/useLocalization';
 import { SPACING } from '@/theme/metrics';
@@ -41,11 +41,7 @@ export function CategoryNameField({
         />
         {trailing}
       </View>
-      {errorMessage !== null && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger" style={styles.error}>
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage !== null && <ErrorText message={errorMessage} style={styles.error} />}
     </View>
   );
 }

@@ -1,13 +1,14 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactNode } from 'react';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useApp, useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
-import { retrySave } from '@/store/loadActions';
+import { saveData } from '@/store/loadActions';
 import { SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/theme';
 
@@ -20,9 +21,7 @@ export function SaveFailedBanner({ children }: { children: ReactNode }) {
   const hasSaveFailed = useAppState((state) => state.hasSaveFailed);
   const title = t('common.saveFailed.title');
 
-  useEffect(() => {
-    if (hasSaveFailed) AccessibilityInfo.announceForAccessibility(title);
-  }, [hasSaveFailed, title]);
+  useAnnouncement(hasSaveFailed ? title : null);
 
   return (
     <>
@@ -39,7 +38,7 @@ export function SaveFailedBanner({ children }: { children: ReactNode }) {
             <TextButton
               color="onDangerFill"
               label={t('common.retry')}
-              onPress={() => void retrySave(app)}
+              onPress={() => void saveData(app)}
             />
           </View>
         </View>

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { GroupedList } from '@/components/GroupedList';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
 import { getLocalDate } from '@/lib/dates/wallClock';
@@ -30,11 +30,12 @@ export function EraseConfirmSheet({
   const [status, setStatus] = useState<'idle' | 'erasing' | 'failed'>('idle');
   const failureTitle = t('passcode.erase.failedTitle');
 
+  useAnnouncement(status === 'failed' ? failureTitle : null);
+
   async function eraseData() {
     setStatus('erasing');
     const result = await onErase();
     setStatus(result === 'failed' ? 'failed' : 'idle');
-    if (result === 'failed') AccessibilityInfo.announceForAccessibility(failureTitle);
     if (result === 'erased') onClose();
   }
 

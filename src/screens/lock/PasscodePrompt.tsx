@@ -2,14 +2,15 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppLogo } from '@/components/AppLogo';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useApp, useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
 import { PASSCODE_LENGTH } from '@/lib/passcode/passcodeRecord';
 import type { PasscodeResult } from '@/store/lock/passcodeActions';
 import { SPACING } from '@/theme/metrics';
 
-import { AppLogo } from './AppLogo';
 import { Keypad, type BiometricKey } from './Keypad';
 import { PasscodeDots, type PasscodeDotsHandle } from './PasscodeDots';
 import { usePromptMetrics } from './usePromptMetrics';
@@ -42,7 +43,8 @@ export function PasscodePrompt({
   const [digits, setDigits] = useState('');
   const [rejectionMessage, setRejectionMessage] = useState<string | null>(null);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
+  useAnnouncement(rejectionMessage);
 
   async function submitPasscode(passcode: string) {
     setDigits('');
@@ -53,9 +55,7 @@ export function PasscodePrompt({
     haptics.playFeedback('error');
     dotsRef.current?.shakeDots();
     if (result === 'lockedOut') return;
-    const message = t(`passcode.errors.${result}`);
-    setRejectionMessage(message);
-    AccessibilityInfo.announceForAccessibility(message);
+    setRejectionMessage(t(`passcode.errors.${result}`));
   }
 
   function appendDigit(digit: number) {

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 
+import { AppLogo } from '@/components/AppLogo';
 import { createStylesHook } from '@/theme/theme';
-
-import { AppLogo } from './AppLogo';
 
 /** What the app switcher captures in place of the user's data. */
 export function PrivacyCover() {

@@ -4,6 +4,7 @@ import type { IconName } from '@/components/Icon';
 import { useApp, useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { BiometricType } from '@/services/authenticator';
+import { isAppleDevice } from '@/services/device';
 
 const ICONS = { face: 'scan-outline', fingerprint: 'finger-print' } as const;
 const APPLE_LABEL_KEYS = { face: 'faceId', fingerprint: 'touchId' } as const;
@@ -21,7 +22,6 @@ export function useBiometricMethod(): { icon: IconName; label: string } | null {
   }, [authenticator, resumeCount]);
 
   if (biometricType === null) return null;
-  const isAppleDevice = device.type === 'iphone' || device.type === 'ipad';
-  const labelKey = isAppleDevice ? APPLE_LABEL_KEYS[biometricType] : biometricType;
+  const labelKey = isAppleDevice(device.type) ? APPLE_LABEL_KEYS[biometricType] : biometricType;
   return { icon: ICONS[biometricType], label: t(`passcode.biometrics.${labelKey}`) };
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import logo from '@assets/icons/logo.png';
+import { AppLogo } from '@/components/AppLogo';
 import { GroupedList } from '@/components/GroupedList';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/screen/Screen';
@@ -21,7 +21,7 @@ export function AboutScreen() {
     <Screen title={t('settings.about.title')}>
       <ScreenScrollView>
         <View style={styles.header}>
-          <Image aria-hidden accessibilityIgnoresInvertColors source={logo} style={styles.logo} />
+          <AppLogo size={72} />
           <Text variant="month">{APP_NAME}</Text>
           <Text variant="caption" color="secondaryText" selectable>
             {t('settings.about.version', { version })}
@@ -57,6 +57,5 @@ function CreditList({ title, credits }: { title: string; credits: readonly Credi
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', paddingVertical: SPACING.md },
-  logo: { width: 64, height: 64, marginBottom: SPACING.sm },
   privacy: { maxWidth: 320, marginTop: SPACING.md, lineHeight: 21, textAlign: 'center' },
 });

@@ -11,7 +11,7 @@ export function DataSection() {
   const navigation = useNavigation();
   const { t } = useLocalization();
   const hasPasscode = useAppState((state) => state.lock.passcodeStatus === 'on');
-  const hasBackupFailed = useAppState((state) => state.backup.hasLastBackupFailed);
+  const hasBackupFailed = useAppState((state) => state.backup.lastFailure !== null);
   const lastBackupText = useLastBackupText();
   return (
     <GroupedList title={t('settings.sections.data')}>

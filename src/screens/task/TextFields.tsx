@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ErrorText } from '@/components/ErrorText';
 import { GroupedList, ROW_INSET } from '@/components/GroupedList';
-import { Text } from '@/components/Text';
 import { TextField, type TextFieldProps } from '@/components/TextField';
 import { useLocalization } from '@/hooks/useLocalization';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '@/lib/model/textLimits';
@@ -49,11 +49,7 @@ function GrowingField({ errorMessage, ...fieldProps }: TextFieldProps & { errorM
   return (
     <View>
       <TextField multiline scrollEnabled={false} textAlignVertical="top" {...fieldProps} />
-      {errorMessage !== undefined && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger" style={styles.error}>
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage !== undefined && <ErrorText message={errorMessage} style={styles.error} />}
     </View>
   );
 }

@@ -29,7 +29,7 @@ export function ReminderField({ form: { source, draft, setField } }: TaskFieldsP
         label={t('task.fields.reminder')}
         value={
           reminderOffsetMin === null
-            ? t('common.none')
+            ? t('task.reminder.none')
             : t(`task.reminder.offsets.min${reminderOffsetMin}`)
         }
         accessory="picker"

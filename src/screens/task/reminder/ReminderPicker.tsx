@@ -53,7 +53,7 @@ export function ReminderPicker({ source, draft, onSelect }: ReminderPickerProps)
         )}
         <GroupedList>
           <OptionRow
-            label={t('common.none')}
+            label={t('task.reminder.none')}
             isSelected={!hasReminder}
             // Removing a reminder needs no permission.
             disabled={isDenied && !hasReminder}

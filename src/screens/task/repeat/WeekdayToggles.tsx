@@ -5,10 +5,8 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
-import { getWeekday, type IsoDate, type Weekday } from '@/lib/dates/isoDate';
+import { getWeekday, listWeekDates, type IsoDate, type Weekday } from '@/lib/dates/isoDate';
 import { createStylesHook } from '@/theme/theme';
-
-import { listWeekDates } from './repeatText';
 
 const DISC_SIZE = 34;
 

@@ -1,23 +1,12 @@
 import { compact } from 'es-toolkit';
 
 import type { Localization } from '@/i18n/localization';
-import {
-  DAYS_PER_WEEK,
-  getStartOfWeek,
-  getWeekday,
-  listConsecutiveDates,
-  parseIsoDate,
-  type IsoDate,
-} from '@/lib/dates/isoDate';
+import { getWeekday, listWeekDates, parseIsoDate, type IsoDate } from '@/lib/dates/isoDate';
 import type { CalendarSystem, Recurrence, RepeatRule } from '@/lib/model/types';
 import { toLunarDate } from '@/lib/recurrence/lunarDate';
 import type { WeekStart } from '@/lib/settings/settings';
 
 const MIN_DAYS_PER_MONTH = 28;
-
-export function listWeekDates(date: IsoDate, weekStart: WeekStart): IsoDate[] {
-  return listConsecutiveDates(getStartOfWeek(date, weekStart), DAYS_PER_WEEK);
-}
 
 /** Examples: `Every week`, `Every 2 weeks`. */
 export function formatInterval({ t }: Localization, { rule, intervalCount }: Recurrence): string {
