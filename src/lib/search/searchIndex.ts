@@ -1,6 +1,7 @@
+import { sortBy } from 'es-toolkit';
+
 import { memoizeByReference } from '@/lib/memoizeByReference';
 import type { MonthPartition, Series, TaskContent, TaskIndex } from '@/lib/model/types';
-import { listPartitionTasks } from '@/lib/tasks/taskIndex';
 
 import { normalizeSearchText } from './normalizeSearchText';
 
@@ -9,16 +10,22 @@ export function toSearchText({ title, note }: Pick<TaskContent, 'title' | 'note'
   return normalizeSearchText(note === '' ? title : `${title}\n${note}`);
 }
 
-export const listPartitionEntries = memoizeByReference((partition: MonthPartition) =>
-  listPartitionTasks(partition).map((task) => ({ task, searchText: toSearchText(task) })),
-);
+/** Lists the days in ascending order. `searchTexts` is parallel to `tasks`. */
+export const listIndexedDays = memoizeByReference((partition: MonthPartition) => {
+  const days = Object.entries(partition).map(([date, tasks]) => ({
+    date,
+    tasks,
+    searchTexts: tasks.map(toSearchText),
+  }));
+  return sortBy(days, ['date']);
+});
 
 export const getSeriesSearchText = memoizeByReference((series: Series) => toSearchText(series));
 
 /** Fills the cache ahead of the first query. Yields after each partition. */
 export function* buildSearchIndex(tasks: TaskIndex): Generator<void, void> {
   for (const partition of Object.values(tasks)) {
-    listPartitionEntries(partition);
+    listIndexedDays(partition);
     yield;
   }
 }

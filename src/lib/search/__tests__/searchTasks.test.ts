@@ -90,6 +90,17 @@ describe('searchTasks with a weekly series', () => {
     expect(listResults(buildData({ series: [series] }), 'run')).toEqual(['2027-01-12 Run']);
   });
 
+  it('orders it by date among plain tasks, first on its own date', () => {
+    const tasks = ['2027-01-11', '2027-01-12'].map((date) =>
+      buildTask({ title: 'Run errands', date }),
+    );
+    expect(listResults(buildData({ series: [series], tasks }), 'run')).toEqual([
+      '2027-01-11 Run errands',
+      '2027-01-12 Run',
+      '2027-01-12 Run errands',
+    ]);
+  });
+
   it('lists it at its last occurrence after it has ended', () => {
     const data = buildData({ series: [{ ...series, until: '2026-12-31' }] });
     expect(listResults(data, 'run')).toEqual(['2026-12-29 Run']);
