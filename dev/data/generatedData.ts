@@ -31,6 +31,10 @@ export interface GeneratedDataOptions {
   taskCount: number;
   seriesCount: number;
   categoryCount: number;
+  /** Open tasks on `today`, in addition to `taskCount`. */
+  todayTaskCount?: number;
+  /** Open tasks before `today`, in addition to `taskCount`. */
+  overdueTaskCount?: number;
   settings: Settings;
 }
 
@@ -41,7 +45,7 @@ interface GeneratorContext {
 }
 
 /** Ids have the length of a UUID, so that the serialized size is realistic. */
-function generateId(random: Random): string {
+export function generateId(random: Random): string {
   const generateHex = (digitCount: number) =>
     random
       .getInteger(16 ** digitCount)
@@ -95,18 +99,30 @@ function generateSeries(context: GeneratorContext): Series {
   });
 }
 
-function generateTask(context: GeneratorContext, index: number): Task {
+function generateTask(
+  context: GeneratorContext,
+  { ageDays, done, sortOrder }: { ageDays: number; done: boolean; sortOrder: number },
+): Task {
   const { random, today } = context;
-  const ageDays = Math.floor(index / TASKS_PER_DAY) - FUTURE_DAY_COUNT;
   const date = addDays(today, -ageDays);
   return createTask({
     id: generateId(random),
     ...generateContent(context),
     date,
-    done: ageDays > MAX_OVERDUE_AGE_DAYS || (ageDays > 0 && random.getBoolean(0.95)),
-    sortOrder: index % TASKS_PER_DAY,
+    done,
+    sortOrder,
     createdAt: `${ageDays > 0 ? date : today}T00:00:00.000Z`,
   });
+}
+
+function generateDailyTask(context: GeneratorContext, index: number): Task {
+  const ageDays = Math.floor(index / TASKS_PER_DAY) - FUTURE_DAY_COUNT;
+  const done = ageDays > MAX_OVERDUE_AGE_DAYS || (ageDays > 0 && context.random.getBoolean(0.95));
+  return generateTask(context, { ageDays, done, sortOrder: index % TASKS_PER_DAY });
+}
+
+function generateOpenTask(context: GeneratorContext, index: number, ageDays: number): Task {
+  return generateTask(context, { ageDays, done: false, sortOrder: TASKS_PER_DAY + index });
 }
 
 /**
@@ -115,10 +131,17 @@ function generateTask(context: GeneratorContext, index: number): Task {
  */
 export function createGeneratedData(options: GeneratedDataOptions): AppData {
   const { seed, today, taskCount, seriesCount, categoryCount, settings } = options;
+  const { todayTaskCount = 0, overdueTaskCount = 0 } = options;
   const random = createRandom(seed);
   const categories = range(categoryCount).map((index) => generateCategory(random, index));
   const context = { random, today, categories };
   const series = range(seriesCount).map(() => generateSeries(context));
-  const tasks = range(taskCount).map((index) => generateTask(context, index));
+  const tasks = [
+    ...range(taskCount).map((index) => generateDailyTask(context, index)),
+    ...range(todayTaskCount).map((index) => generateOpenTask(context, index, 0)),
+    ...range(overdueTaskCount).map((index) =>
+      generateOpenTask(context, index, 1 + Math.floor(index / TASKS_PER_DAY)),
+    ),
+  ];
   return { tasks: createTaskIndex(tasks), series, categories, ddays: [], settings };
 }

@@ -18,7 +18,7 @@ test('list and editor', async ({ page }) => {
   await getButton(page, 'Delete category').click();
   await captureState(page, 'categories/delete-confirmation');
   await getButton(page, 'Cancel').click();
-  await page.getByLabel('Category name').fill('work');
+  await page.getByRole('textbox', { name: 'Category name' }).fill('work');
   await captureState(page, 'categories/duplicate-name');
 });
 
@@ -36,6 +36,10 @@ test('picker', async ({ page }) => {
   await getButton(page, 'New category').click();
   await page.getByLabel('Category name').fill('Home');
   await captureState(page, 'categories/picker-duplicate-name');
+  await getButton(page, 'Done').click();
+  await getButton(page, /^Dentist/).click();
+  await getButton(page, /^Category/).click();
+  await captureState(page, 'categories/picker-sheet');
 });
 
 for (const device of ['smallPhone', 'tabletLandscape'] as const) {

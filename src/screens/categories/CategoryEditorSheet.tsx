@@ -6,6 +6,7 @@ import { DiscardChangesSheet } from '@/components/sheet/DiscardChangesSheet';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useApp } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
+import type { CategoryFields } from '@/lib/categories/categoryRules';
 import type { Category } from '@/lib/model/types';
 import { deleteCategory } from '@/store/categoryActions';
 
@@ -18,17 +19,28 @@ interface CategoryEditorSheetProps {
   onClose: () => void;
 }
 
+function hasUnsavedChanges(draft: CategoryFields | null, category: Category | undefined): boolean {
+  if (!draft) return false;
+  if (!category) return draft.name.trim() !== '';
+  return draft.name.trim() !== category.name || draft.colour !== category.colour;
+}
+
+/** A confirmation replaces the form, which resumes from `draft` if the user cancels. */
 export function CategoryEditorSheet({ isOpen, category, onClose }: CategoryEditorSheetProps) {
   const app = useApp();
   const { t } = useLocalization();
-  const [isDirty, setIsDirty] = useState(false);
+  const [draft, setDraft] = useState<CategoryFields | null>(null);
   const [confirmation, setConfirmation] = useState<'discard' | 'delete' | null>(null);
+  const hasChanges = hasUnsavedChanges(draft, category);
+
+  // Not reset in onClose: autocorrect can change the name once more as the field loses the focus.
+  if (!isOpen && draft) setDraft(null);
 
   // A widget or reminder tap pops the screen that owns this sheet.
-  usePreventRemove(isOpen && isDirty, () => setConfirmation('discard'));
+  usePreventRemove(hasChanges, () => setConfirmation('discard'));
 
   function requestClose() {
-    if (isDirty) setConfirmation('discard');
+    if (hasChanges) setConfirmation('discard');
     else onClose();
   }
 
@@ -40,10 +52,15 @@ export function CategoryEditorSheet({ isOpen, category, onClose }: CategoryEdito
 
   return (
     <>
-      <Sheet isOpen={isOpen} opensKeyboard={!category} onClose={requestClose}>
+      <Sheet
+        isOpen={isOpen && confirmation === null}
+        opensKeyboard={!category}
+        onClose={requestClose}
+      >
         <CategoryForm
           category={category}
-          onDirtyChange={setIsDirty}
+          draft={draft}
+          onDraftChange={setDraft}
           onSaved={onClose}
           onDeletePress={() => setConfirmation('delete')}
         />

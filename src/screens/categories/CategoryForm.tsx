@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { GroupedList } from '@/components/GroupedList';
@@ -6,7 +6,7 @@ import { SheetHeader } from '@/components/sheet/SheetHeader';
 import { SheetScrollView } from '@/components/sheet/SheetScrollView';
 import { useApp } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
-import { suggestCategoryColor } from '@/lib/categories/categoryRules';
+import { suggestCategoryColor, type CategoryFields } from '@/lib/categories/categoryRules';
 import type { Category } from '@/lib/model/types';
 import { addCategory, updateCategory } from '@/store/categoryActions';
 
@@ -17,28 +17,40 @@ import { useCategoryName } from './useCategoryName';
 interface CategoryFormProps {
   /** Undefined for a new category. */
   category: Category | undefined;
-  onDirtyChange: (isDirty: boolean) => void;
+  /** Read on mount only: the unsaved fields to resume from. */
+  draft: CategoryFields | null;
+  onDraftChange: (draft: CategoryFields) => void;
   onSaved: () => void;
   onDeletePress: () => void;
 }
 
 export function CategoryForm({
   category,
-  onDirtyChange,
+  draft,
+  onDraftChange,
   onSaved,
   onDeletePress,
 }: CategoryFormProps) {
   const app = useApp();
   const { t } = useLocalization();
-  const { name, errorMessage, changeName, validateName } = useCategoryName(category);
+  const initialFields = draft ?? category;
+  const { name, errorMessage, changeName, validateName } = useCategoryName(
+    initialFields?.name,
+    category?.id,
+  );
   const [color, setColor] = useState(
-    () => category?.colour ?? suggestCategoryColor(app.store.getState().data.categories),
+    () => initialFields?.colour ?? suggestCategoryColor(app.store.getState().data.categories),
   );
 
-  const isDirty = category
-    ? name.trim() !== category.name || color !== category.colour
-    : name.trim() !== '';
-  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+  function handleNameChange(nextName: string) {
+    changeName(nextName);
+    onDraftChange({ name: nextName, colour: color });
+  }
+
+  function handleColorChange(nextColor: string) {
+    setColor(nextColor);
+    onDraftChange({ name, colour: nextColor });
+  }
 
   function saveCategory() {
     if (!validateName(name)) return;
@@ -60,11 +72,11 @@ export function CategoryForm({
             value={name}
             color={color}
             errorMessage={errorMessage}
-            onChangeText={changeName}
+            onChangeText={handleNameChange}
             onSubmitEditing={saveCategory}
           />
         </GroupedList>
-        <ColorSwatches value={color} onChange={setColor} />
+        <ColorSwatches value={color} onChange={handleColorChange} />
         {category && (
           <GroupedList footer={t('categories.deleteMessage')}>
             <Button

@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     paddingLeft: ROW_INSET,
     paddingVertical: SPACING.sm,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -30,6 +30,7 @@ export function SearchResultList({ query, terms, groups }: SearchResults) {
 
   return (
     <SectionList
+      testID={`search-results-${query}`}
       sections={groups.map(({ date, items }) => ({ key: date, data: items }))}
       keyExtractor={getItemKey}
       renderSectionHeader={({ section }) => <DateHeading date={section.key} />}
