@@ -1,6 +1,6 @@
 export const SCHEMA_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 64;
-export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 /** A UTF-16 code unit takes at most this many bytes in UTF-8. */
 const MAX_BYTES_PER_CODE_UNIT = 3;

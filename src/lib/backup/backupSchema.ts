@@ -18,6 +18,7 @@ import { THEME_SETTINGS } from '@/lib/settings/settings';
 import { SCHEMA_VERSION } from './backupFormat';
 
 const OFFSET_WITHOUT_COLON = /([+-]\d\d)(\d\d)$/;
+const MAX_SORT_ORDER = 2 ** 52;
 
 /** Many JSON encoders omit a null field. */
 function createNullable<Schema extends z.ZodType>(schema: Schema) {
@@ -38,6 +39,10 @@ function createSetting<Schema extends z.ZodType>(schema: Schema) {
 }
 
 const id = z.string().min(1);
+/** `seriesId@date` identifies a computed occurrence, so no stored task may have such an id. */
+const taskId = id.overwrite((text) => text.replaceAll('@', '_'));
+/** Clamped, so that the records appended after this one also get safe integers. */
+const sortOrder = z.int().overwrite((value) => Math.min(value, MAX_SORT_ORDER));
 const localeCode = z.string().normalize('NFKC').trim();
 const date = z.iso.date().refine(isSupportedDate, 'Date is outside the supported years');
 /** Also accepts RFC 3339's space in place of `T`, and ISO 8601's `+0900`. */
@@ -45,7 +50,9 @@ const timestamp = z
   .string()
   .overwrite((text) => text.replace(' ', 'T').replace(OFFSET_WITHOUT_COLON, '$1:$2'))
   .pipe(z.iso.datetime({ offset: true }))
-  .transform((text) => new Date(text).toISOString());
+  .transform((text) => new Date(text).toISOString())
+  // An offset can move the year outside 0000 to 9999, which would make every later backup unreadable.
+  .pipe(z.iso.datetime());
 
 const contentFields = {
   title: createTruncatedText(MAX_TITLE_LENGTH),
@@ -57,13 +64,13 @@ const contentFields = {
 };
 
 const task = z.object({
-  id,
+  id: taskId,
   ...contentFields,
   date,
   done: z.boolean(),
   doneAt: createNullable(timestamp),
   seriesId: createNullable(z.string()),
-  sortOrder: z.int(),
+  sortOrder,
   createdAt: timestamp,
   updatedAt: timestamp,
 });
@@ -82,7 +89,7 @@ const series = z.object({
   until: createNullable(z.iso.date().transform(clampToSupportedDates)),
   exceptions: z
     .array(z.iso.date())
-    .overwrite((dates) => uniq(dates).sort())
+    .overwrite((dates) => uniq(dates).filter(isSupportedDate).sort())
     .default([]),
 });
 
@@ -93,7 +100,7 @@ const category = z.object({
     .string()
     .regex(/^#?([0-9a-f]{3}){1,2}$/i)
     .transform((hex) => colord(hex.replace(/^#?/, '#')).toHex().toUpperCase()),
-  sortOrder: z.int(),
+  sortOrder,
 });
 
 const dday = z.object({

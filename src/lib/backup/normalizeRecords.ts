@@ -3,12 +3,11 @@ import { isUndefined, omitBy, sortBy } from 'es-toolkit';
 import { normalizeCategoryName } from '@/lib/categories/categoryRules';
 import { MAX_CATEGORY_NAME_LENGTH, truncateGraphemes } from '@/lib/model/textLimits';
 import type { AppData, Category, Series, Task } from '@/lib/model/types';
-import { isOccurrenceDate } from '@/lib/recurrence/occurrenceDates';
 import { normalizeRecurrence } from '@/lib/recurrence/recurrence';
+import { createSeriesIdResolver } from '@/lib/series/seriesIdResolver';
 import { getDefaultFontId } from '@/lib/settings/fontCoverage';
 import { resolveLanguage } from '@/lib/settings/languages';
 import { createDefaultSettings, type DeviceLocale, type Settings } from '@/lib/settings/settings';
-import { getItemKey } from '@/lib/tasks/checklist';
 
 import type { BackupFile } from './backupSchema';
 
@@ -47,26 +46,10 @@ export function normalizeSeries(
   }));
 }
 
-/**
- * Returns a function to call once per task. A task keeps its `seriesId` only if that series
- * produces its date and no earlier task stores the same occurrence.
- */
+/** Returns a function to call once per task, in the order of the file. */
 export function createTaskNormalizer(data: Pick<AppData, 'series' | 'categories'>) {
   const resolveCategoryId = createCategoryIdResolver(data.categories);
-  const seriesById = new Map<string | null, Series>(
-    data.series.map((series) => [series.id, series]),
-  );
-  const storedOccurrenceKeys = new Set<string>();
-
-  function resolveSeriesId(task: Task): string | null {
-    const series = seriesById.get(task.seriesId);
-    if (!series || !isOccurrenceDate(series, task.date)) return null;
-    const key = getItemKey(task);
-    if (storedOccurrenceKeys.has(key)) return null;
-    storedOccurrenceKeys.add(key);
-    return series.id;
-  }
-
+  const resolveSeriesId = createSeriesIdResolver(data.series);
   return (task: Task): Task => ({
     ...task,
     categoryId: resolveCategoryId(task.categoryId),

@@ -6,7 +6,7 @@ import { listTasksOnDate } from '@/lib/tasks/taskIndex';
 import { indexById } from './revertRecords';
 
 /** Tasks by id. An edited or moved task is in both maps. */
-export interface TaskDiff {
+interface TaskDiff {
   removed: Map<string, Task>;
   added: Map<string, Task>;
 }

@@ -1,11 +1,11 @@
 import { sortBy } from 'es-toolkit';
 
-import { hasReachedCategoryLimit, normalizeCategoryName } from '@/lib/categories/categoryRules';
+import { MAX_CATEGORY_COUNT, normalizeCategoryName } from '@/lib/categories/categoryRules';
 import type { Category, TaskContent } from '@/lib/model/types';
 
 import { indexById, revertList, type Versions } from './revertRecords';
 
-export interface RevertedCategories {
+interface RevertedCategories {
   categories: readonly Category[];
   /** Points a task or series at a category that exists, or at none. */
   repairCategoryId: <Item extends TaskContent>(item: Item) => Item;
@@ -22,12 +22,14 @@ export function revertCategories(lists: Versions<readonly Category[]>): Reverted
     (category) => (currentById.get(category.id)?.name === category.name ? 0 : 1),
   ]);
 
+  // A restored backup can hold more categories than the limit.
+  const maxCount = Math.max(MAX_CATEGORY_COUNT, lists.before.length);
   const keptCategories: Category[] = [];
   const idsByName = new Map<string, string>();
   const resolvedIds = new Map<string | null, string | undefined>();
   for (const category of currentFirst) {
     const name = normalizeCategoryName(category.name);
-    if (!idsByName.has(name) && !hasReachedCategoryLimit(keptCategories)) {
+    if (!idsByName.has(name) && keptCategories.length < maxCount) {
       idsByName.set(name, category.id);
       keptCategories.push(category);
     }

@@ -1,8 +1,7 @@
 import { difference, union } from 'es-toolkit';
 
 import type { AppData, Series, Task, TaskIndex } from '@/lib/model/types';
-import { isOccurrenceDate } from '@/lib/recurrence/occurrenceDates';
-import { getItemKey } from '@/lib/tasks/checklist';
+import { createSeriesIdResolver } from '@/lib/series/seriesIdResolver';
 import { applyTaskChanges } from '@/lib/tasks/taskIndex';
 
 import { diffTaskIndexes } from './diffTaskIndexes';
@@ -23,7 +22,13 @@ export function revertChange(versions: Versions<AppData>): AppData {
   );
   const needsRepair = revertedSeries.some((series) => repairCategoryId(series) !== series);
   const series = needsRepair ? revertedSeries.map(repairCategoryId) : revertedSeries;
-  const repairSeriesId = createSeriesIdRepairer(series);
+  const resolveSeriesId = createSeriesIdResolver(series);
+
+  function repairSeriesId(task: Task): Task {
+    const seriesId = resolveSeriesId(task);
+    return seriesId === task.seriesId ? task : { ...task, seriesId };
+  }
+
   const tasks = revertTasks(
     mapVersions(versions, (data) => data.tasks),
     (task) => repairSeriesId(repairCategoryId(task)),
@@ -67,18 +72,4 @@ function revertTasks(indexes: Versions<TaskIndex>, repairTask: (task: Task) => T
     if (repaired) put.push(repaired);
   }
   return applyTaskChanges(indexes.current, { remove, put });
-}
-
-/** The returned function makes a task plain unless it is the only occurrence on a valid date. */
-function createSeriesIdRepairer(seriesList: readonly Series[]): (task: Task) => Task {
-  const seriesById = indexById(seriesList);
-  const usedKeys = new Set<string>();
-  return (task) => {
-    if (task.seriesId === null) return task;
-    const series = seriesById.get(task.seriesId);
-    const key = getItemKey(task);
-    const isValid = series && isOccurrenceDate(series, task.date) && !usedKeys.has(key);
-    usedKeys.add(key);
-    return isValid ? task : { ...task, seriesId: null };
-  };
 }

@@ -111,6 +111,16 @@ describe('normalization', () => {
     expect(await parseTasks(buildTask({ title }))).toMatchObject([{ title: expectedTitle }]);
   });
 
+  it('changes a task id that has the form of an occurrence key', async () => {
+    const task = buildTask({ id: 's1@2027-01-11', seriesId: 's1' });
+    expect(await parseTasks(task)).toMatchObject([{ id: 's1_2027-01-11' }]);
+  });
+
+  it('lowers a sortOrder that has no safe successor', async () => {
+    const task = buildTask({ sortOrder: Number.MAX_SAFE_INTEGER });
+    expect(await parseTasks(task)).toMatchObject([{ sortOrder: 2 ** 52 }]);
+  });
+
   it('keeps a note above the length limit whole', async () => {
     const [task] = await parseTasks(buildTask({ note: 'a'.repeat(10_001) }));
 
@@ -141,6 +151,12 @@ describe('normalization', () => {
     const { series } = await parseData({ series: [buildSeries({ until: '9999-12-31' })] });
 
     expect(series).toMatchObject([{ until: '2100-12-31' }]);
+  });
+
+  it('drops an exception outside the supported years', async () => {
+    const exceptions = ['0001-01-01', '2027-01-18', '9999-12-31'];
+    const { series } = await parseData({ series: [buildSeries({ exceptions })] });
+    expect(series).toMatchObject([{ exceptions: ['2027-01-18'] }]);
   });
 
   it('resets options that the rule does not use', async () => {
@@ -187,6 +203,11 @@ describe('a refused backup', () => {
     ['damaged', 'a date before 1900', buildTaskText({ date: '1899-12-31' })],
     ['damaged', 'an impossible time', buildTaskText({ time: '24:00' })],
     ['damaged', 'an impossible timestamp', buildText({ createdAt: '2027-02-30T00:00:00Z' })],
+    [
+      'damaged',
+      'a timestamp in the year 10000',
+      buildText({ createdAt: '9999-12-31T23:00:00-05:00' }),
+    ],
     ['damaged', 'a blank title', buildTaskText({ title: ' ' })],
     ['damaged', 'a wrong type', buildTaskText({ done: 'false' })],
     ['damaged', 'an unknown reminder offset', buildTaskText({ reminderOffsetMin: -5 })],

@@ -171,6 +171,20 @@ describe('categories', () => {
     expect(result.series[0].categoryId).toBe('new');
   });
 
+  describe('with 202 categories from a backup', () => {
+    const categories = [
+      ...range(200).map(() => buildCategory({ sortOrder: 0 })),
+      ...data.categories,
+    ];
+
+    it.each([
+      ['task', deleteFirstItem(TODAY)],
+      ['category', deleteWork],
+    ])('restores the previous data after a %s is deleted', (_, change) => {
+      expect(undoChange({ ...data, categories }, change)).toEqual({ ...data, categories });
+    });
+  });
+
   it('does not restore a 201st category', () => {
     const categories = [...data.categories, ...range(198).map(() => buildCategory())];
 
