@@ -4,6 +4,7 @@ import type { DDay } from '@/lib/model/types';
 import type { AppContext } from './appContext';
 import { updateData, updateDataWithUndo } from './dataActions';
 import { selectLocalization } from './selectors';
+import { shortenTitle } from './taskToasts';
 
 export function addDDay(app: AppContext, fields: DDayFields): void {
   updateData(app, (data, context) => appendDDay(data, fields, context));
@@ -15,7 +16,6 @@ export function updateDDay(app: AppContext, id: string, fields: DDayFields): voi
 
 export function deleteDDay(app: AppContext, { id, title }: DDay): void {
   const { t } = selectLocalization(app.store.getState());
-  updateDataWithUndo(app, { message: t('dday.deleted', { title }) }, (data) =>
-    removeDDay(data, id),
-  );
+  const message = t('dday.deleted', { title: shortenTitle(title) });
+  updateDataWithUndo(app, { message }, (data) => removeDDay(data, id));
 }

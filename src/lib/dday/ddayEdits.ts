@@ -1,18 +1,12 @@
-import { exceedsLength, MAX_TITLE_LENGTH } from '@/lib/model/textLimits';
+import { toSingleLine, validateTitle, type TitleError } from '@/lib/model/titleRules';
 import type { AppData, DDay, EditContext } from '@/lib/model/types';
 
 export type DDayFields = Pick<DDay, 'title' | 'startDate'>;
-export type DDayTitleError = 'empty' | 'tooLong';
+export type DDayTitleError = TitleError;
+export const validateDDayTitle = validateTitle;
 
-export function validateDDayTitle(title: string): DDayTitleError | null {
-  const trimmedTitle = title.trim();
-  if (trimmedTitle === '') return 'empty';
-  return exceedsLength(trimmedTitle, MAX_TITLE_LENGTH) ? 'tooLong' : null;
-}
-
-/** A pasted title can contain line breaks. */
 function normalizeFields({ title, startDate }: DDayFields): DDayFields {
-  return { title: title.trim().replace(/[\r\n\u2028\u2029]+/g, ' '), startDate };
+  return { title: toSingleLine(title), startDate };
 }
 
 export function appendDDay(data: AppData, fields: DDayFields, context: EditContext): AppData {

@@ -14,7 +14,7 @@ export interface Milestone {
 }
 
 /** `startDate` is day 1, so the result is 0 or less when `date` is before it. */
-export function getDayCount(startDate: IsoDate, date: IsoDate): number {
+function getDayCount(startDate: IsoDate, date: IsoDate): number {
   return countDaysBetween(startDate, date) + 1;
 }
 

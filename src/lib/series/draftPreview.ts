@@ -8,7 +8,7 @@ import { getDraftChanges, toSeries, type DraftSource, type TaskDraft } from './t
 
 const MAX_DAYS_PER_YEAR = 366;
 
-export interface ReminderPreview {
+interface ReminderPreview {
   /**
    * `upcoming`: the reminder for the date of the draft is ahead. `laterOccurrence`: it has passed,
    * and this is the next one of the series. `past`: it has passed, and none follows.

@@ -1,5 +1,6 @@
 import type { IsoDate } from '@/lib/dates/isoDate';
-import { exceedsLength, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '@/lib/model/textLimits';
+import { exceedsLength, MAX_NOTE_LENGTH } from '@/lib/model/textLimits';
+import { toSingleLine, validateTitle, type TitleError } from '@/lib/model/titleRules';
 import type { Recurrence, Series, Task, TaskContent } from '@/lib/model/types';
 import { hasSameRule, normalizeRecurrence } from '@/lib/recurrence/recurrence';
 import { hasSameContent, pickContent } from '@/lib/tasks/taskContent';
@@ -18,7 +19,7 @@ export interface DraftSource {
   series: Series | null;
 }
 
-export interface DraftChanges {
+interface DraftChanges {
   hasContentChange: boolean;
   hasDateChange: boolean;
   /** Includes adding and removing the repeat. */
@@ -27,21 +28,18 @@ export interface DraftChanges {
 }
 
 export interface DraftErrors {
-  title?: 'empty' | 'tooLong';
+  title?: TitleError;
   note?: 'tooLong';
   recurrence?: 'endsBeforeStart';
 }
-
-const LINE_BREAKS = /[\r\n\u2028\u2029]+/g;
 
 export function createTaskDraft({ item, series }: DraftSource): TaskDraft {
   const recurrence = series && normalizeRecurrence(series, item.date);
   return { ...pickContent(item), date: item.date, recurrence };
 }
 
-/** A title is one line, but a paste into its wrapping field can bring line breaks. */
 export function trimDraft(draft: TaskDraft): TaskDraft {
-  return { ...draft, title: draft.title.replace(LINE_BREAKS, ' ').trim() };
+  return { ...draft, title: toSingleLine(draft.title) };
 }
 
 export function getDraftChanges(source: DraftSource, draft: TaskDraft): DraftChanges {
@@ -80,14 +78,16 @@ export function listEditScopes(
 
 export function validateDraft(source: DraftSource, draft: TaskDraft): DraftErrors {
   const errors: DraftErrors = {};
-  const { title, note } = trimDraft(draft);
-  if (title === '') errors.title = 'empty';
-  if (exceedsLength(title, MAX_TITLE_LENGTH)) errors.title = 'tooLong';
-  if (exceedsLength(note, MAX_NOTE_LENGTH)) errors.note = 'tooLong';
+  const titleError = validateTitle(draft.title);
+  if (titleError) errors.title = titleError;
+  // A restored note can exceed the limit, which must not block an edit of the other fields.
+  const hasNoteChange = draft.note !== source.item.note;
+  if (hasNoteChange && exceedsLength(draft.note, MAX_NOTE_LENGTH)) errors.note = 'tooLong';
 
   const keptSeries = getDraftChanges(source, draft).hasRuleChange ? null : source.series;
-  if (endsBefore(draft, keptSeries?.anchorDate ?? draft.date))
+  if (endsBefore(draft, keptSeries?.anchorDate ?? draft.date)) {
     errors.recurrence = 'endsBeforeStart';
+  }
   return errors;
 }
 

@@ -34,6 +34,13 @@ describe('deleteDDay', () => {
     expect(getState().data.ddays).toEqual([smokeFree]);
   });
 
+  it('shortens a long title in the toast', async () => {
+    const dday = buildDDay({ title: 'a'.repeat(200) });
+    const { app, getState } = await launchRuntime({ data: { ddays: [dday] } });
+    deleteDDay(app, dday);
+    expect(getState().toast?.message).toBe(`Deleted “${'a'.repeat(32)}…”`);
+  });
+
   it('restores the counter at its index on Undo', async () => {
     const { app, getState } = await launchRuntime({ data });
     deleteDDay(app, together);

@@ -55,6 +55,11 @@ describe('validateDraft', () => {
     expect(validateDraft(plainSource, { ...plainDraft, ...changes })).toEqual(expected);
   });
 
+  it('accepts an unchanged note that a backup made longer than the limit', () => {
+    const source = { item: buildTask({ note: 'a'.repeat(10_001) }), series: null };
+    expect(validateDraft(source, { ...createTaskDraft(source), title: 'Tea' })).toEqual({});
+  });
+
   it('accepts a title of 200 multi-unit emoji', () => {
     expect(validateDraft(plainSource, { ...plainDraft, title: '👨‍👩‍👧'.repeat(200) })).toEqual({});
   });
