@@ -56,7 +56,7 @@ function createPhoneProject(platform) {
     },
     setupFilesAfterEnv: [
       '<rootDir>/test/setup/nativeModules.ts',
-      '<rootDir>/test/setup/cleanup.ts',
+      '<rootDir>/test/setup/renderer.ts',
     ],
   };
 }

@@ -71,6 +71,7 @@ export function ReorderableList<Item extends { id: string }>({
         scrollableRef={scrollRef}
         overDrag="vertical"
         dragActivationDelay={0}
+        dragActivationFailOffset={MIN_TOUCH_SIZE}
         activeItemScale={1.02}
         inactiveItemOpacity={1}
         itemEntering={null}

@@ -23,7 +23,7 @@ const DARK_COLORS = {
   onDanger: '#1F0606',
   dangerFill: '#3A1B1B',
   onDangerFill: '#FF8A87',
-  toast: '#2F2F32',
+  toast: '#3A3A3D',
   onToast: '#ECEDEE',
   toastAction: '#7DB8F8',
 };

@@ -5,6 +5,7 @@ import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated from 'react-native-reanimated';
 
+import { listRowIndicators, RowDetails } from '@/components/RowDetails';
 import { TaskRow } from '@/components/TaskRow';
 import { useCategoriesById } from '@/hooks/useCategoriesById';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -13,7 +14,6 @@ import { getItemKey } from '@/lib/tasks/checklist';
 import { ROW_GAP, SPACING } from '@/theme/metrics';
 import { FADE_IN, FADE_OUT } from '@/theme/motion';
 
-import { listRowIndicators, RowDetails } from './RowDetails';
 import { SwipeActions, useSwipeActions } from './SwipeActions';
 
 /** A drag of this length opens the row. */

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { listRowIndicators, RowDetails } from '@/components/RowDetails';
 import { TaskRow } from '@/components/TaskRow';
 import { Text } from '@/components/Text';
 import { useApp } from '@/hooks/useApp';

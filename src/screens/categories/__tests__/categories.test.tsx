@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 
 import { openCalendarOnDate } from '@/store/calendarActions';
 import { buildCategory, buildTask, TODAY, type DataOverrides } from '@test/builders';
@@ -10,11 +9,6 @@ const categories = [
   buildCategory({ id: 'home', name: 'Home' }),
 ];
 const twoHundredCategories = Array.from({ length: 200 }, () => buildCategory());
-
-beforeAll(() => {
-  // The preset's ScrollView has no native tag, and Reanimated needs one to observe the scroll offset.
-  jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
-});
 
 async function openCategories(data: DataOverrides = { categories }) {
   const runtime = await renderApp({ data });

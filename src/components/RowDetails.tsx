@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
-import { Text } from '@/components/Text';
 import type { Translator } from '@/i18n/translator';
 import type { Task } from '@/lib/model/types';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 interface RowIndicator {
   icon: IconName;
