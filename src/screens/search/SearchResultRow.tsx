@@ -11,7 +11,6 @@ import { useLocalization } from '@/hooks/useLocalization';
 import type { Task } from '@/lib/model/types';
 import { findNoteExcerpt } from '@/lib/search/highlights';
 import type { SearchTerms } from '@/lib/search/searchTerms';
-import { listRowIndicators, RowDetails } from '@/screens/calendar/RowDetails';
 import { openCalendarOnDate } from '@/store/calendarActions';
 import { ROW_GAP } from '@/theme/metrics';
 
