@@ -46,8 +46,8 @@ export interface Localization {
 
 function createLocalization(language: Language, deviceLocale: DeviceLocale): Localization {
   const { regionCode, uses24HourClock } = deviceLocale;
-  const t = getTranslator(language);
   const localeTag = regionCode && language !== 'pt-BR' ? `${language}-${regionCode}` : language;
+  const t = getTranslator(language, localeTag);
 
   // Values carry no time zone, so they are encoded and formatted as UTC. The calendar is explicit
   // because Thai defaults to Buddhist years.
@@ -93,7 +93,8 @@ function createLocalization(language: Language, deviceLocale: DeviceLocale): Loc
 function getTimeOptions(uses24HourClock: boolean | null): Intl.DateTimeFormatOptions {
   if (uses24HourClock) return { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
   if (uses24HourClock === null) return { hour: 'numeric', minute: '2-digit' };
-  return { hour: 'numeric', minute: '2-digit', hour12: true };
+  // `hour12: true` formats noon as 0:00 in a locale whose default is the 24-hour clock.
+  return { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 }
 
 const getLocalizationCache = memoizeByReference((deviceLocale: DeviceLocale) =>

@@ -1,11 +1,12 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 
-import { createInstance, type TFunction } from 'i18next';
+import { createInstance, type PostProcessorModule, type TFunction } from 'i18next';
 
 import type { Language } from '@/lib/settings/languages';
 
-import { en } from './catalogues/en';
+import type { en } from './catalogues/en';
+import { loadCatalogue } from './loadCatalogue';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -15,17 +16,36 @@ declare module 'i18next' {
 
 export type Translator = TFunction;
 
-const i18n = createInstance();
+const NAMESPACE = 'translation';
+
+/**
+ * i18next fills placeholders one at a time, so a title that contains `{{date}}` would receive the
+ * message's date. This noncharacter replaces each `{` of a value until interpolation is complete.
+ */
+const ESCAPED_BRACE = '\uFDD0';
+
+const braceUnescaper: PostProcessorModule = {
+  type: 'postProcessor',
+  name: 'unescapeBraces',
+  process: (text) => text.replaceAll(ESCAPED_BRACE, '{'),
+};
+
+const i18n = createInstance().use(braceUnescaper);
 void i18n.init({
-  resources: { en: { translation: en } },
+  resources: {},
   lng: 'en',
-  fallbackLng: 'en',
+  // The `Catalogue` type rules out a missing key.
+  fallbackLng: false,
   initAsync: false,
   showSupportNotice: false,
-  // The output is never HTML.
-  interpolation: { escapeValue: false },
+  interpolation: { escape: (value) => value.replaceAll('{', ESCAPED_BRACE) },
+  postProcess: braceUnescaper.name,
 });
 
-export function getTranslator(language: Language): Translator {
-  return i18n.getFixedT(language);
+/** `localeTag` is `language` with an optional region, which selects the digit grouping. */
+export function getTranslator(language: Language, localeTag: string = language): Translator {
+  if (!i18n.hasResourceBundle(language, NAMESPACE)) {
+    i18n.addResourceBundle(language, NAMESPACE, loadCatalogue(language));
+  }
+  return i18n.getFixedT(localeTag);
 }

@@ -22,6 +22,7 @@ export const en = {
     tomorrow: 'Tomorrow',
     undo: 'Undo',
     yesterday: 'Yesterday',
+    // `date` can be Today, Tomorrow or Yesterday.
     dateAtTime: '{{date}} at {{time}}',
     reorderHandle: 'Reorder {{name}}',
     listPosition: '{{position, number}} of {{total, number}}',
@@ -54,6 +55,7 @@ export const en = {
     openTaskCount_other: '{{count, number}} open tasks',
     openCountCaption_one: '{{count, number}} left',
     openCountCaption_other: '{{count, number}} left',
+    // Day counts have no digit grouping, to match the counter's `D+1000`.
     milestone_one: '{{title}} · {{count}} day',
     milestone_other: '{{title}} · {{count}} days',
     row: {
@@ -69,6 +71,7 @@ export const en = {
       tooManyTasks: 'Days with more than {{limit, number}} tasks can’t be reordered.',
     },
     moveUnfinished: {
+      // A pill beside the day's title: about 16 letters.
       button: 'Move unfinished',
       nothingToMove: 'Nothing left to move',
       title_one: 'Move {{count, number}} unfinished task',
@@ -130,6 +133,8 @@ export const en = {
     },
     repeat: {
       rules: { daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
+      // Four segments share one row: about 8 letters each.
+      shortRules: { daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
       every: {
         daily: 'Every day',
         weekly: 'Every week',
@@ -182,6 +187,7 @@ export const en = {
         min2880: '2 days before',
       },
       allDayHint: 'An all-day task counts as {{time}}.',
+      // `date` can be Today, Tomorrow or Yesterday.
       preview: {
         upcoming: '{{date}} at {{time}}',
         laterOccurrence: 'Next: {{date}} at {{time}}',
@@ -394,6 +400,7 @@ export const en = {
       signIn: 'Sign in',
       showAll: 'Show all backups',
       swipeHint: 'Swipe left on a backup to delete it.',
+      // A pill in a backup's row: about 10 letters.
       restore: 'Restore',
       automatic: 'Automatic',
       notUploaded: 'Waiting to upload',
@@ -575,6 +582,7 @@ export const en = {
   },
   widgets: {
     heading: '{{weekday}} {{day}}',
+    // Follows a large number.
     countSuffix_one: 'left',
     countSuffix_other: 'left',
     tasksLeft_one: '{{count, number}} task left',
