@@ -5,7 +5,7 @@ import { HOLIDAY_DATA_VERSION } from '@/lib/holidays/holidayFiles.generated';
 import type { Holiday } from '@/lib/holidays/holidays';
 import type { KeyValueStore } from '@/services/keyValueStore';
 
-export interface CachedHoliday extends Holiday {
+interface CachedHoliday extends Holiday {
   readonly fetchedAt: Timestamp;
 }
 
@@ -14,6 +14,15 @@ const CURRENT_VERSION_PREFIX = `${KEY_PREFIX}${HOLIDAY_DATA_VERSION}/`;
 
 function getCacheKey(country: string, year: number): string {
   return `${CURRENT_VERSION_PREFIX}${country}/${year}`;
+}
+
+async function removeEntries(
+  keyValueStore: KeyValueStore,
+  shouldRemove: (key: string) => boolean,
+): Promise<void> {
+  const allKeys = await keyValueStore.listKeys();
+  const keys = allKeys.filter((key) => key.startsWith(KEY_PREFIX) && shouldRemove(key));
+  if (keys.length > 0) await keyValueStore.removeValues(keys);
 }
 
 /** Resolves with 0 when the entry is missing or is not a JSON array. */
@@ -36,8 +45,9 @@ export async function writeCachedHolidays(
   holidays: readonly CachedHoliday[],
 ): Promise<void> {
   await keyValueStore.setValues([[getCacheKey(country, year), JSON.stringify(holidays)]]);
-  const staleKeys = (await keyValueStore.listKeys()).filter(
-    (key) => key.startsWith(KEY_PREFIX) && !key.startsWith(CURRENT_VERSION_PREFIX),
-  );
-  if (staleKeys.length > 0) await keyValueStore.removeValues(staleKeys);
+  await removeEntries(keyValueStore, (key) => !key.startsWith(CURRENT_VERSION_PREFIX));
+}
+
+export function clearHolidayCache(keyValueStore: KeyValueStore): Promise<void> {
+  return removeEntries(keyValueStore, () => true);
 }

@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { createExclusiveRunner } from '@/lib/exclusiveRunner';
 
 import { createDataStorage, type DataStorage, type StorageServices } from './dataStorage';
 
@@ -14,15 +14,6 @@ export interface Repository {
 
 export function createRepository(services: StorageServices): Repository {
   const storage = createDataStorage(services);
-  const mutex = new Mutex();
-  return {
-    async runExclusive(operation) {
-      await mutex.acquire();
-      try {
-        return await operation(storage);
-      } finally {
-        mutex.release();
-      }
-    },
-  };
+  const runExclusive = createExclusiveRunner();
+  return { runExclusive: (operation) => runExclusive(() => operation(storage)) };
 }

@@ -15,7 +15,7 @@ export type PartitionEntry = readonly [revision: string, chunkCount: number, tex
 /** Locates one complete `AppData`, by partition name. */
 export type Manifest = Readonly<Record<string, PartitionEntry>>;
 
-export interface Snapshot {
+interface Snapshot {
   readonly manifest: Manifest;
   /** True when the records came from a restore and have not been edited since. */
   readonly isUneditedRestore: boolean;

@@ -1,10 +1,10 @@
 import type { KeyValueStore } from '@/services/keyValueStore';
 
-export type StorageOperation = keyof KeyValueStore;
+type StorageOperation = keyof KeyValueStore;
 
 /** Which keys of a failing write or removal are applied before it rejects. */
 export const FAULT_EFFECTS = ['none', 'evenKeys', 'oddKeys', 'allKeys'] as const;
-export type FaultEffect = (typeof FAULT_EFFECTS)[number];
+type FaultEffect = (typeof FAULT_EFFECTS)[number];
 
 export interface StorageFault {
   /** The call that rejects, counted from the injection: 0 is the next call. */
@@ -104,8 +104,6 @@ export function createFakeKeyValueStore() {
     },
   };
 }
-
-export type FakeKeyValueStore = ReturnType<typeof createFakeKeyValueStore>;
 
 /** Lists every way to crash an operation that makes `callCount` storage calls. */
 export function listCrashFaults(callCount: number): Required<StorageFault>[] {

@@ -11,7 +11,7 @@ import type {
 
 import { createEmitter } from './emitter';
 
-export interface FakeNotification {
+interface FakeNotification {
   id: string;
   fireAt: Date;
   title: string;

@@ -8,7 +8,7 @@ import { CATEGORY_PALETTE } from './palette';
 export const MAX_CATEGORY_COUNT = 200;
 
 export type CategoryFields = Pick<Category, 'name' | 'colour'>;
-export type CategoryNameError = 'empty' | 'tooLong' | 'duplicate';
+type CategoryNameError = 'empty' | 'tooLong' | 'duplicate';
 
 /** Adjacent palette colors are similar, so the first categories get distant hues. */
 const SUGGESTED_COLORS = [

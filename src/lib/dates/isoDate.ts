@@ -12,7 +12,7 @@ export interface DateRange {
 }
 
 /** `month` is 1 to 12. */
-export interface DateParts {
+interface DateParts {
   year: number;
   month: number;
   day: number;

@@ -5,6 +5,8 @@ export type ClockTime = string;
 /** An ISO 8601 instant in UTC, as `Date.prototype.toISOString` writes it. */
 export type Timestamp = string;
 
+export const MS_PER_MINUTE = 60_000;
+
 export function parseClockTime(time: ClockTime): { hour: number; minute: number } {
   return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3, 5)) };
 }

@@ -7,7 +7,7 @@ import { listChineseLunarMonths, listKoreanLunarMonths } from './lunarMonths';
 
 export type LunarSystem = Exclude<CalendarSystem, 'gregorian'>;
 
-export interface LunarDate {
+interface LunarDate {
   /** The Gregorian year in which the lunar year starts. */
   year: number;
   month: number;

@@ -3,7 +3,7 @@ import type KoreanLunarCalendar from 'korean-lunar-calendar';
 
 import { MONTHS_PER_YEAR, toEpochDay, toIsoDate } from '@/lib/dates/isoDate';
 
-export interface LunarMonth {
+interface LunarMonth {
   /** 1 to 12. A leap month repeats the number of the month before it. */
   month: number;
   isLeapMonth: boolean;

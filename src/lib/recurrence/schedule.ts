@@ -22,7 +22,7 @@ import { fromLunarDate, toLunarDate, type LunarSystem } from './lunarDate';
  * A rule divided into periods of `intervalCount` days, weeks, months or years. Period 0 holds the
  * anchor. Both functions take constant time and ignore the start, `until` and the exceptions.
  */
-export interface Schedule {
+interface Schedule {
   getPeriodIndex: (date: IsoDate) => number;
   /** In ascending order. Only a rule with chosen weekdays has more than one. */
   listPeriodDates: (periodIndex: number) => IsoDate[];

@@ -1,12 +1,10 @@
 import { addDays, type IsoDate } from '@/lib/dates/isoDate';
-import { toLocalInstant, type ClockTime } from '@/lib/dates/wallClock';
+import { MS_PER_MINUTE, toLocalInstant, type ClockTime } from '@/lib/dates/wallClock';
 import type { ReminderOffsetMin } from '@/lib/model/types';
 
 /** The time that an all-day task's reminder offset counts back from. */
 export const ALL_DAY_REMINDER_TIME: ClockTime = '09:00';
 export const MINUTES_PER_DAY = 1440;
-
-const MS_PER_MINUTE = 60_000;
 
 /**
  * Whole days of `offsetMin` keep the wall-clock time across a daylight-saving change; the remaining

@@ -3,7 +3,7 @@ import type { DeviceType } from '@/services/device';
 
 export type BackupKind = 'manual' | 'automatic';
 
-export interface BackupOrigin {
+interface BackupOrigin {
   kind: BackupKind;
   deviceType: DeviceType;
   installationId: string;

@@ -1,11 +1,10 @@
 import { createEmptyData } from '@/lib/model/emptyData';
 import { createDefaultSettings } from '@/lib/settings/settings';
+import { clearHolidayCache } from '@/storage/holidayCache';
 
 import type { AppContext } from '../appContext';
 import { INITIAL_BACKUP_STATE } from './backupState';
 import { replaceData } from './replaceData';
-
-const HOLIDAY_CACHE_PREFIX = 'holidays/';
 
 /**
  * Commits empty data with default settings, then removes every older data key and the holiday
@@ -17,9 +16,5 @@ export async function eraseStoredData(app: AppContext): Promise<void> {
   );
   app.store.setState({ backup: INITIAL_BACKUP_STATE });
   await app.repository.runExclusive((storage) => storage.removeUnreferencedKeys());
-
-  const { keyValueStore } = app.services;
-  const keys = await keyValueStore.listKeys();
-  const holidayKeys = keys.filter((key) => key.startsWith(HOLIDAY_CACHE_PREFIX));
-  if (holidayKeys.length > 0) await keyValueStore.removeValues(holidayKeys);
+  await clearHolidayCache(app.services.keyValueStore);
 }

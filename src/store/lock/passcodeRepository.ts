@@ -1,5 +1,6 @@
-import { attemptAsync, Mutex } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit';
 
+import { createExclusiveRunner } from '@/lib/exclusiveRunner';
 import { memoizeByReference } from '@/lib/memoizeByReference';
 import {
   addFailedAttempt,
@@ -31,17 +32,8 @@ interface PasscodeRepository {
 
 function createPasscodeRepository(services: Services): PasscodeRepository {
   const { clock, cryptography, secureStorage } = services;
-  const mutex = new Mutex();
-
   // Interleaved read-modify-write cycles could drop an attempt or rewrite a deleted passcode.
-  async function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    await mutex.acquire();
-    try {
-      return await operation();
-    } finally {
-      mutex.release();
-    }
-  }
+  const runExclusive = createExclusiveRunner();
 
   function computeHash(passcode: string, salt: string): Promise<string> {
     return cryptography.computeSha256(`${salt}:${passcode}`);
@@ -95,11 +87,11 @@ function createPasscodeRepository(services: Services): PasscodeRepository {
   }
 
   return {
-    readAttempts: () => runExclusively(readAttempts),
-    resetAttempts: () => runExclusively(resetAttempts),
-    verifyPasscode: (passcode) => runExclusively(() => verifyPasscode(passcode)),
-    savePasscode: (passcode) => runExclusively(() => savePasscode(passcode)),
-    deletePasscode: () => runExclusively(() => secureStorage.removeValue(PASSCODE_KEY)),
+    readAttempts: () => runExclusive(readAttempts),
+    resetAttempts: () => runExclusive(resetAttempts),
+    verifyPasscode: (passcode) => runExclusive(() => verifyPasscode(passcode)),
+    savePasscode: (passcode) => runExclusive(() => savePasscode(passcode)),
+    deletePasscode: () => runExclusive(() => secureStorage.removeValue(PASSCODE_KEY)),
   };
 }
 

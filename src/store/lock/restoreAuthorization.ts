@@ -3,7 +3,7 @@ import { attemptAsync } from 'es-toolkit';
 import type { AppContext } from '../appContext';
 import { selectLocalization } from '../selectors';
 
-export type RestoreAuthorization = 'authorized' | 'cancelled' | 'screenLockRequired';
+type RestoreAuthorization = 'authorized' | 'cancelled' | 'screenLockRequired';
 
 /** In secure storage, because an erase clears the key-value store. */
 const RESTRICTION_KEY = 'cloudRestoreRestricted';
