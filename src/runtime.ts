@@ -1,10 +1,11 @@
 import { memoizeByReference } from '@/lib/memoizeByReference';
 import type { Services } from '@/services/services';
 import { createAppContext, type AppContext } from '@/store/appContext';
-import { loadData, saveData } from '@/store/loadActions';
+import { loadData } from '@/store/loadActions';
 import { loadPasscode } from '@/store/lock/passcodeActions';
 import { startAutoBackupSubscriber } from '@/subscribers/autoBackupSubscriber';
 import { startBadgeSubscriber } from '@/subscribers/badgeSubscriber';
+import { startDeviceLanguageSubscriber } from '@/subscribers/deviceLanguageSubscriber';
 import { refreshFromDevice, startLifecycleSubscriber } from '@/subscribers/lifecycleSubscriber';
 import { startLockSubscriber } from '@/subscribers/lockSubscriber';
 import { startNotificationSetupSubscriber } from '@/subscribers/notificationSetupSubscriber';
@@ -37,6 +38,7 @@ function startRuntime(services: Services): Runtime {
     // The lock is first, so that a resume locks the app before it removes the privacy cover.
     startLockSubscriber(app),
     startLifecycleSubscriber(app),
+    startDeviceLanguageSubscriber(app),
     startPersistenceSubscriber(app),
     startAutoBackupSubscriber(app),
     startNotificationSetupSubscriber(app),
@@ -44,7 +46,7 @@ function startRuntime(services: Services): Runtime {
     startBadgeSubscriber(app),
     startWidgetSubscriber(app),
     startResponseSubscriber(app),
-    startTimeZoneSubscriber(app, () => saveData(app)),
+    startTimeZoneSubscriber(app),
   ];
   const launch = launchApp(app);
 

@@ -32,6 +32,7 @@ export function createAppContext(services: Services): AppContext {
     selectedDate: today,
     visibleDate: today,
     calendarRequestCount: 0,
+    tappedReminderDate: null,
     isQuickEntryOpen: false,
     openEditorCount: 0,
     toast: null,

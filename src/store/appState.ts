@@ -24,7 +24,7 @@ export interface AppState {
   today: IsoDate;
   deviceLocale: DeviceLocale;
   lifecycleStatus: LifecycleStatus;
-  /** Increments each time the app becomes active. */
+  /** Increments each time the app becomes active, and in each background refresh. */
   resumeCount: number;
   notificationPermission: NotificationPermission;
 
@@ -33,6 +33,8 @@ export interface AppState {
   visibleDate: IsoDate;
   /** Increments when something asks for the Calendar screen: a widget, a reminder, a search result. */
   calendarRequestCount: number;
+  /** The day of the reminder that brought the app to the foreground, until it leaves again. */
+  tappedReminderDate: IsoDate | null;
   isQuickEntryOpen: boolean;
   /** The number of open forms and sheets, which a reload of the runtime would discard. */
   openEditorCount: number;

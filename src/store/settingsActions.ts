@@ -16,6 +16,15 @@ export function setLanguage(app: AppContext, setting: LanguageSetting): void {
   });
 }
 
+/** While the app follows the system, a new device language acts like a choice in Settings. */
+export function applyDeviceLanguage(app: AppContext): void {
+  const { data, deviceLocale } = app.store.getState();
+  const deviceLanguage = resolveLanguage('system', deviceLocale.languageTags);
+  if (deviceLanguage === data.settings.deviceLanguage) return;
+  updateSettings(app, { deviceLanguage });
+  if (data.settings.language === 'system') setLanguage(app, 'system');
+}
+
 /** Also turns handwriting on, because the choice would otherwise have no visible effect. */
 export function setFont(app: AppContext, fontId: FontId): void {
   updateSettings(app, { fontId, handwritingOn: true });

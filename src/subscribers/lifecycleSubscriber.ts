@@ -1,12 +1,11 @@
 import { isEqual } from 'es-toolkit';
 
+import { MS_PER_MINUTE } from '@/lib/dates/wallClock';
 import type { LifecycleStatus } from '@/services/lifecycle';
 import type { AppContext } from '@/store/appContext';
 import { refreshToday } from '@/store/calendarActions';
 
 import type { Subscriber } from './subscriber';
-
-const MS_PER_MINUTE = 60_000;
 
 /** Reads the date and the locale again, and triggers the subscribers that run on resume. */
 export function refreshFromDevice(app: AppContext): void {
@@ -33,8 +32,10 @@ export function startLifecycleSubscriber(app: AppContext): Subscriber {
   }
 
   function handleStatus(lifecycleStatus: LifecycleStatus): void {
-    app.store.setState({ lifecycleStatus });
+    // `active` opens the day of a tapped reminder. If `today` advanced after that, a selection on
+    // yesterday would follow it.
     if (lifecycleStatus === 'active') refreshFromDevice(app);
+    app.store.setState({ lifecycleStatus });
   }
 
   scheduleMinuteTick();

@@ -9,10 +9,11 @@ const DEVICE_SETTING_NAMES = [
   'autoBackupOn',
   'biometricsOn',
   'showTitlesWhenLocked',
+  'deviceLanguage',
 ] as const;
 
 /** The settings that a restore replaces. */
-export type PortableSettings = Omit<Settings, (typeof DEVICE_SETTING_NAMES)[number]>;
+type PortableSettings = Omit<Settings, (typeof DEVICE_SETTING_NAMES)[number]>;
 
 export function getPortableSettings(settings: Settings): PortableSettings {
   return omit(settings, DEVICE_SETTING_NAMES);

@@ -2,7 +2,7 @@ import type { Weekday } from '@/lib/dates/isoDate';
 import type { Timestamp } from '@/lib/dates/wallClock';
 
 import { getDefaultFontId, type FontId } from './fontCoverage';
-import { resolveLanguage, type LanguageSetting } from './languages';
+import { resolveLanguage, type Language, type LanguageSetting } from './languages';
 
 export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 export type ThemeSetting = (typeof THEME_SETTINGS)[number];
@@ -30,6 +30,8 @@ export interface Settings {
   readonly autoBackupOn: boolean;
   readonly biometricsOn: boolean;
   readonly showTitlesWhenLocked: boolean;
+  /** As last seen. It is stored because iOS ends the app when the language changes. */
+  readonly deviceLanguage: Language;
 }
 
 /** The regional preferences of the device. A field is null when the system does not report it. */
@@ -43,10 +45,11 @@ export interface DeviceLocale {
 }
 
 export function createDefaultSettings(locale: DeviceLocale): Settings {
+  const deviceLanguage = resolveLanguage('system', locale.languageTags);
   return {
     country: locale.regionCode ?? '',
     holidaysOn: true,
-    fontId: getDefaultFontId(resolveLanguage('system', locale.languageTags)),
+    fontId: getDefaultFontId(deviceLanguage),
     handwritingOn: true,
     theme: 'system',
     language: 'system',
@@ -57,5 +60,6 @@ export function createDefaultSettings(locale: DeviceLocale): Settings {
     autoBackupOn: false,
     biometricsOn: false,
     showTitlesWhenLocked: false,
+    deviceLanguage,
   };
 }

@@ -1,12 +1,13 @@
 import { selectDate } from '@/store/calendarActions';
 import { openQuickEntry } from '@/store/editorActions';
+import type { FakeServices } from '@test/fakes/fakeServices';
 import { launchRuntime } from '@test/launchRuntime';
 
 function launchBeforeMidnight() {
   return launchRuntime({ now: '2027-01-11T23:59' });
 }
 
-function resumeAfterMidnight({ lifecycle, clock }) {
+function resumeAfterMidnight({ lifecycle, clock }: FakeServices) {
   lifecycle.setStatus('background');
   clock.setNow('2027-01-12T00:01');
   lifecycle.setStatus('active');

@@ -16,6 +16,20 @@ describe('a tap on a reminder', () => {
     expect(getState()).toMatchObject({ selectedDate: '2027-01-18', calendarRequestCount: 1 });
   });
 
+  it('opens yesterday when the app was last active on that day', async () => {
+    const { services, getState } = await launchRuntime({ data: DATA });
+    services.lifecycle.setStatus('background');
+    services.clock.setNow('2027-01-12T07:00');
+
+    services.notifier.emitResponse({
+      action: 'open',
+      target: services.notifier.delivered[0].target,
+    });
+    services.lifecycle.setStatus('active');
+
+    expect(getState()).toMatchObject({ today: '2027-01-12', selectedDate: '2027-01-11' });
+  });
+
   it('opens the day only after the unlock', async () => {
     const services = await createServicesWithPasscode();
     const { app, getState } = await launchRuntime({ services, data: DATA });
