@@ -71,6 +71,9 @@ export function createDataStorage({ keyValueStore, cryptography }: StorageServic
   }
 
   async function publishCommit(request: CommitRequest, base: CommitBase): Promise<Commit> {
+    // Without a root, an interrupted first commit would look like damaged storage.
+    if (loadedBase && rootValue === null) await writeRoot(EMPTY_ROOT);
+
     const buffer = createWriteBuffer(keyValueStore);
     let commit: Commit;
     try {
@@ -109,8 +112,6 @@ export function createDataStorage({ keyValueStore, cryptography }: StorageServic
   async function commitChanges(request: CommitRequest): Promise<Commit> {
     const base = getLoadedBase();
     if (base.parent && !isRootUncertain && matchesRequest(base.parent, request)) return base.parent;
-    // Without a root, an interrupted first commit would look like damaged storage.
-    if (rootValue === null) await writeRoot(EMPTY_ROOT);
     return publishCommit(request, base);
   }
 

@@ -37,8 +37,3 @@ export function saveData({ store, repository }: AppContext): Promise<void> {
     if (hasSaveFailed !== state.hasSaveFailed) store.setState({ hasSaveFailed });
   });
 }
-
-/** Repeats a failed save now, ahead of the next automatic retry. */
-export function retrySave(app: AppContext): Promise<void> {
-  return saveData(app);
-}

@@ -43,11 +43,7 @@ export function startLockSubscriber(app: AppContext): Subscriber {
     const nowMs = clock.getNow().getTime();
     if (backgroundStartMs !== null && shouldLockOnResume(nowMs - backgroundStartMs)) lockApp(app);
     backgroundStartMs = null;
-
-    const { passcodeStatus, lockoutRemainingSeconds } = app.store.getState().lock;
-    // The Keychain rejects a background launch's read until the device's first unlock.
-    if (passcodeStatus === 'unreadable') lastRead = loadPasscode(app);
-    if (lockoutRemainingSeconds > 0) refreshCountdown();
+    if (app.store.getState().lock.lockoutRemainingSeconds > 0) refreshCountdown();
   }
 
   function handleStatus(status: LifecycleStatus): void {
@@ -55,10 +51,14 @@ export function startLockSubscriber(app: AppContext): Subscriber {
     if (status === 'active') handleResume();
   }
 
-  function handleState({ lock }: AppState, previousState: AppState): void {
+  function handleState({ lock, resumeCount }: AppState, previousState: AppState): void {
     if (lock.passcodeStatus !== previousState.lock.passcodeStatus) applyPreviewPrivacy();
     if (lock.lockoutRemainingSeconds > 0) startCountdown();
     else stopCountdown();
+
+    // The Keychain rejects a background launch's read until the device's first unlock.
+    const hasResumed = resumeCount !== previousState.resumeCount;
+    if (hasResumed && lock.passcodeStatus === 'unreadable') lastRead = loadPasscode(app);
   }
 
   const unsubscribeFromStatus = lifecycle.subscribeToStatus(handleStatus);

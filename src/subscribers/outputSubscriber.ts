@@ -31,6 +31,8 @@ export function startOutputSubscriber<Output>(
       if (output === null) return;
       const publication = { output, resumeCount: state.resumeCount };
       if (isEqual(publication, lastPublication)) return;
+      // A call that rejects may still have replaced the published copy.
+      lastPublication = null;
       await publishOutput(output);
       lastPublication = publication;
     },

@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 
 import type { AppContext } from '@/store/appContext';
 import type { AppState } from '@/store/appState';
-import { loadData, retrySave, saveData } from '@/store/loadActions';
+import { loadData, saveData } from '@/store/loadActions';
 
 import { startSubscriber, type Subscriber } from './subscriber';
 
@@ -16,7 +16,7 @@ export function startPersistenceSubscriber(app: AppContext): Required<Subscriber
   function scheduleRetry(delayMs: number): void {
     retryTimer = setTimeout(() => {
       scheduleRetry(Math.min(delayMs * 2, MAX_RETRY_DELAY_MS));
-      void retrySave(app);
+      void saveData(app);
     }, delayMs);
   }
 

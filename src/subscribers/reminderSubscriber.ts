@@ -73,6 +73,7 @@ export function startReminderSubscriber(app: AppContext): Subscriber {
     selectInputs: (state) => [
       state.data.tasks,
       state.data.series,
+      state.today,
       state.resumeCount,
       state.notificationPermission,
       selectAreTitlesHidden(state),

@@ -12,7 +12,7 @@ import type { AppState } from '../appState';
 import { updateSettings } from '../dataActions';
 import { formatBackupFileName, type BackupKind } from './backupFileName';
 import { CANCELLED, catchFailure, SUCCEEDED, type BackupResult } from './backupResult';
-import { selectIsBackedUp, type BackupState } from './backupState';
+import { selectIsBackedUp } from './backupState';
 import { ensureSignedIn, getBackupStore, resolveBackupTarget } from './backupTargets';
 import { pruneAutomaticBackups } from './cloudBackups';
 import { getInstallationId } from './installationId';
@@ -21,10 +21,6 @@ import { updateBackupState } from './updateBackupState';
 interface BackupRequest {
   target: BackupTarget;
   kind: BackupKind;
-}
-
-function setLastFailure(app: AppContext, lastFailure: BackupState['lastFailure']): void {
-  updateBackupState(app, { lastFailure, hasLastBackupFailed: lastFailure !== null });
 }
 
 function getGeneration({ repository }: AppContext): Promise<string> {
@@ -38,11 +34,14 @@ function recordBackup(
   lastBackupAt: Timestamp,
 ): void {
   const { settings } = app.store.getState().data;
+  // A target that the user chose during the upload stays, and is still due a backup.
+  const hasTargetChanged = settings.backupTarget !== backedUpData.settings.backupTarget;
+  if (hasTargetChanged && settings.backupTarget !== target) return;
+
   const isFirstManualBackup = kind === 'manual' && settings.lastBackupAt === null;
   const autoBackupOn = settings.autoBackupOn || isFirstManualBackup;
   updateSettings(app, { lastBackupAt, backupTarget: target, autoBackupOn });
-  updateBackupState(app, { backedUpData });
-  setLastFailure(app, null);
+  updateBackupState(app, { backedUpData, lastFailure: null });
 }
 
 async function uploadBackup(
@@ -52,6 +51,7 @@ async function uploadBackup(
 ): Promise<BackupResult<StoredBackup>> {
   const { target, kind } = request;
   const { services, store } = app;
+  const { data } = store.getState();
   const backupStore = getBackupStore(services, target);
   if (kind === 'manual') {
     if (!(await ensureSignedIn(backupStore))) return CANCELLED;
@@ -61,7 +61,6 @@ async function uploadBackup(
 
   const installationId = await getInstallationId(services, generation);
   const origin = { kind, deviceType: services.device.type, installationId };
-  const { data } = store.getState();
   const createdAt = services.clock.getNow().toISOString();
   const json = await serializeBackup(data, createdAt, (backupProgress) =>
     updateBackupState(app, { backupProgress }),
@@ -95,7 +94,7 @@ async function runBackup(
   const generation = await getGeneration(app);
   const result = await catchFailure('unknown', () => uploadBackup(app, request, generation));
   if (result.status === 'failed' && !(await isErased(app, generation))) {
-    setLastFailure(app, { target: request.target, failure: result.failure });
+    updateBackupState(app, { lastFailure: { target: request.target, failure: result.failure } });
   }
   updateBackupState(app, { backupProgress: null });
   return result;
@@ -135,7 +134,7 @@ export function enableDailyBackup(app: AppContext, target: BackupTarget): void {
 
 export function disableDailyBackup(app: AppContext): void {
   updateSettings(app, { autoBackupOn: false });
-  setLastFailure(app, null);
+  updateBackupState(app, { lastFailure: null });
 }
 
 /** Opens the share sheet. It does not report a cancellation, so `lastBackupAt` is not set. */

@@ -8,8 +8,6 @@ import type { BackupFailure } from './backupResult';
 
 export interface BackupState {
   /** Not stored: a failed automatic backup is still due at the next launch, which repeats it. */
-  hasLastBackupFailed: boolean;
-  /** The details of `hasLastBackupFailed`. */
   lastFailure: { target: BackupTarget; failure: BackupFailure } | null;
   /** The serialized fraction of the running cloud backup; 1 while it uploads; otherwise null. */
   backupProgress: number | null;
@@ -20,7 +18,6 @@ export interface BackupState {
 }
 
 export const INITIAL_BACKUP_STATE: BackupState = {
-  hasLastBackupFailed: false,
   lastFailure: null,
   backupProgress: null,
   preRestoreCopy: null,

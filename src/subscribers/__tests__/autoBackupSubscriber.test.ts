@@ -2,9 +2,7 @@ import { backUpNow, enableDailyBackup } from '@/store/backup/backupActions';
 import { deleteCloudBackup } from '@/store/backup/cloudBackups';
 import { addTitledTask, buildTitledTasks } from '@test/backupHelpers';
 import { createFakeServices, type FakeServices } from '@test/fakes/fakeServices';
-import { launchRuntime } from '@test/launchRuntime';
-
-type LaunchedRuntime = Awaited<ReturnType<typeof launchRuntime>>;
+import { launchRuntime, type LaunchedRuntime } from '@test/launchRuntime';
 
 const MS_PER_DAY = 86_400_000;
 const SETTINGS = { autoBackupOn: true, backupTarget: 'gdrive' } as const;
@@ -107,13 +105,26 @@ describe('automatic backup', () => {
     expect(services.backupStores.icloud.files.size).toBe(1);
   });
 
+  it('runs for a target that is chosen during an upload to the other one', async () => {
+    const runtime = await launchWithDailyBackup();
+    const { gdrive, icloud } = runtime.services.backupStores;
+    gdrive.put.mockImplementationOnce(async (json) => {
+      enableDailyBackup(runtime.app, 'icloud');
+      return gdrive.addFile(json);
+    });
+
+    await editAndResume(runtime, MS_PER_DAY);
+
+    expect(icloud.files.size).toBe(1);
+  });
+
   it('fails without a prompt while signed out', async () => {
     const services = createFakeServices();
     services.backupStores.gdrive.setSignedIn(false);
 
     const { getState } = await launchWithDailyBackup(services);
 
-    expect(getState().backup.hasLastBackupFailed).toBe(true);
+    expect(getState().backup.lastFailure?.failure).toBe('signIn');
     expect(services.backupStores.gdrive.signIn).not.toHaveBeenCalled();
   });
 
@@ -124,7 +135,7 @@ describe('automatic backup', () => {
 
     const { getState } = await launchRuntime({ services });
 
-    expect(getState().backup.hasLastBackupFailed).toBe(true);
+    expect(getState().backup.lastFailure?.failure).toBe('quota');
   });
 });
 

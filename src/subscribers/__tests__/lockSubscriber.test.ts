@@ -83,6 +83,17 @@ describe('resume', () => {
   });
 });
 
+describe('background refresh', () => {
+  it('retries an unreadable passcode', async () => {
+    const services = await createServicesWithPasscode();
+    services.secureStorage.setFailingOperations(['getValue']);
+    const { getState, refreshOutputs } = await launchRuntime({ services, data: {} });
+    services.secureStorage.setFailingOperations([]);
+    await refreshOutputs();
+    expect(getState().lock.passcodeStatus).toBe('on');
+  });
+});
+
 describe('lockout countdown', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());

@@ -3,7 +3,7 @@ import type { Task } from '@/lib/model/types';
 import { applyTaskChanges, listAllTasks } from '@/lib/tasks/taskIndex';
 import type { AppContext } from '@/store/appContext';
 import { updateData } from '@/store/dataActions';
-import { retrySave } from '@/store/loadActions';
+import { saveData } from '@/store/loadActions';
 import { buildTask } from '@test/builders';
 import { listCrashFaults } from '@test/fakes/fakeKeyValueStore';
 import type { FakeServices } from '@test/fakes/fakeServices';
@@ -114,7 +114,7 @@ describe('a root write that is applied but reported as failed', () => {
       const { app, services } = await launchWithUncertainRoot();
       services.keyValueStore.injectFault(fault);
 
-      await retrySave(app);
+      await saveData(app);
 
       expect(await listTasksAfterRelaunch(services)).toMatchObject([{ done: true }]);
     },
@@ -132,7 +132,7 @@ describe('a root write that is applied but reported as failed', () => {
   it('leaves no extra key after a successful retry', async () => {
     const { app, services, initial } = await launchWithUncertainRoot();
 
-    await retrySave(app);
+    await saveData(app);
 
     expect(services.keyValueStore.values.size).toBe(initial.keyCount);
   });
@@ -172,11 +172,11 @@ describe('a failed commit', () => {
     expect(getState().hasSaveFailed).toBe(false);
   });
 
-  it('is stored by retrySave', async () => {
+  it('is stored by a manual retry', async () => {
     const { app, services } = await launchWithFailedSave();
     services.keyValueStore.clearFaults();
 
-    await retrySave(app);
+    await saveData(app);
 
     expect(await listTasksAfterRelaunch(services)).toMatchObject([{ done: true }]);
   });

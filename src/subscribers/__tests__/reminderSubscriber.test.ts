@@ -4,6 +4,7 @@ import { listConsecutiveDates } from '@/lib/dates/isoDate';
 import type { Task } from '@/lib/model/types';
 import { applyTaskChanges } from '@/lib/tasks/taskIndex';
 import type { AppContext } from '@/store/appContext';
+import { refreshToday } from '@/store/calendarActions';
 import { updateData, updateSettings } from '@/store/dataActions';
 import { setPasscode } from '@/store/lock/passcodeActions';
 import { deleteItem, moveItem, setItemDone } from '@/store/taskActions';
@@ -109,6 +110,14 @@ describe('with 500 reminders on consecutive days', () => {
     services.lifecycle.setStatus('active');
     await waitUntilIdle();
     expect(listPendingDates(services)).toEqual(listConsecutiveDates('2027-01-21', 60));
+  });
+
+  it('refills the 60 at midnight while the app stays open', async () => {
+    const { app, services, waitUntilIdle } = await launchRuntime({ data: { tasks } });
+    services.clock.setNow('2027-01-12T00:00');
+    refreshToday(app);
+    await waitUntilIdle();
+    expect(listPendingDates(services)).toEqual(listConsecutiveDates('2027-01-12', 60));
   });
 
   it('refills the 60 in a background refresh', async () => {

@@ -1,11 +1,12 @@
 import { noop, range } from 'es-toolkit';
 
+import { updateSettings } from '@/store/dataActions';
 import { setPasscode } from '@/store/lock/passcodeActions';
 import { addTasks } from '@/store/taskActions';
 import { buildCategory, buildSeries, buildTask, TODAY, type DataOverrides } from '@test/builders';
 import { createFakeServices } from '@test/fakes/fakeServices';
 import { launchRuntime } from '@test/launchRuntime';
-import { createServicesWithPasscode, PASSCODE } from '@test/passcode';
+import { createServicesWithPasscode, launchUnlockedRuntime, PASSCODE } from '@test/passcode';
 
 const DISTANT_TASKS = { titles: ['Later'], date: '2027-06-01', categoryId: null };
 
@@ -95,6 +96,24 @@ describe('with a passcode', () => {
       items: [],
       overflowLabels: [],
     });
+  });
+
+  it('removes the titles of a publication that was applied but reported as failed', async () => {
+    const { app, services, waitUntilIdle } = await launchUnlockedRuntime(data);
+    const { widgetPublisher } = services;
+    const { publishSnapshot } = widgetPublisher;
+    jest.spyOn(console, 'error').mockImplementation(noop);
+    jest.spyOn(widgetPublisher, 'publishSnapshot').mockImplementationOnce(async (snapshot) => {
+      await publishSnapshot(snapshot);
+      throw new Error('Injected fault');
+    });
+    updateSettings(app, { showTitlesWhenLocked: true });
+    await waitUntilIdle();
+
+    updateSettings(app, { showTitlesWhenLocked: false });
+    await waitUntilIdle();
+
+    expect(widgetPublisher.snapshot?.days[0].items).toEqual([]);
   });
 
   it('publishes no title at any point of a launch', async () => {

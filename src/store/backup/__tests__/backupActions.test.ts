@@ -1,14 +1,12 @@
 import { setPasscode } from '@/store/lock/passcodeActions';
 import { restrictCloudRestore } from '@/store/lock/restoreAuthorization';
 import { buildTitledTasks } from '@test/backupHelpers';
-import { launchRuntime } from '@test/launchRuntime';
+import { launchRuntime, type LaunchedRuntime } from '@test/launchRuntime';
 
 import { backUpNow, disableDailyBackup } from '../backupActions';
 import { parseBackupFileName } from '../backupFileName';
 import { deleteCloudBackup, listCloudBackups } from '../cloudBackups';
 import { eraseStoredData } from '../eraseStoredData';
-
-type LaunchedRuntime = Awaited<ReturnType<typeof launchRuntime>>;
 
 async function launchWithTask() {
   const runtime = await launchRuntime({ data: { tasks: buildTitledTasks('Milk') } });
@@ -26,7 +24,7 @@ describe('backUpNow', () => {
     );
   });
 
-  it('records the time and target, and turns daily backup on the first time', async () => {
+  it('records the time and the target', async () => {
     const { app, getState } = await launchWithTask();
 
     await backUpNow(app, 'gdrive');
@@ -34,8 +32,13 @@ describe('backUpNow', () => {
     expect(getState().data.settings).toMatchObject({
       lastBackupAt: '2027-01-11T08:00:00.000Z',
       backupTarget: 'gdrive',
-      autoBackupOn: true,
     });
+  });
+
+  it('turns daily backup on the first time', async () => {
+    const { app, getState } = await launchWithTask();
+    await backUpNow(app, 'gdrive');
+    expect(getState().data.settings.autoBackupOn).toBe(true);
   });
 
   it('leaves daily backup off after the user turned it off', async () => {
@@ -69,7 +72,7 @@ describe('backUpNow', () => {
     },
   );
 
-  it('clears hasLastBackupFailed on a successful retry', async () => {
+  it('clears lastFailure on a successful retry', async () => {
     const { app, drive, getState } = await launchWithTask();
     drive.setFailure('offline');
     await backUpNow(app, 'gdrive');
@@ -77,7 +80,7 @@ describe('backUpNow', () => {
 
     await backUpNow(app, 'gdrive');
 
-    expect(getState().backup.hasLastBackupFailed).toBe(false);
+    expect(getState().backup.lastFailure).toBeNull();
   });
 
   it('does not count a cancelled sign-in as a failure', async () => {
@@ -86,7 +89,7 @@ describe('backUpNow', () => {
     drive.signIn.mockResolvedValueOnce(false);
 
     expect(await backUpNow(app, 'gdrive')).toEqual({ status: 'cancelled' });
-    expect(getState().backup.hasLastBackupFailed).toBe(false);
+    expect(getState().backup.lastFailure).toBeNull();
   });
 
   it('uploads once for two concurrent calls', async () => {

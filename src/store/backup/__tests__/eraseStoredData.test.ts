@@ -5,7 +5,7 @@ import {
   listTaskTitles,
 } from '@test/backupHelpers';
 import { buildData } from '@test/builders';
-import type { FakeServices } from '@test/fakes/fakeServices';
+import { createFakeServices, type FakeServices } from '@test/fakes/fakeServices';
 import { launchRuntime } from '@test/launchRuntime';
 
 import { eraseStoredData } from '../eraseStoredData';
@@ -71,6 +71,19 @@ describe('eraseStoredData', () => {
 
     await expect(eraseStoredData(app)).rejects.toThrow('operation=setValues');
     expect(listTaskTitles(app)).toEqual(['Secret']);
+  });
+
+  it('leaves storage readable when it is the first commit and crashes', async () => {
+    const services = createFakeServices();
+    services.keyValueStore.failOperations('setValues');
+    const { app } = await launchRuntime({ services });
+    services.keyValueStore.clearFaults();
+
+    services.keyValueStore.injectFault({ callIndex: 0, effect: 'allKeys', isCrash: true });
+    await expect(eraseStoredData(app)).rejects.toThrow('operation=setValues');
+    services.keyValueStore.clearFaults();
+
+    expect((await launchRuntime({ services })).getState().loadStatus).toBe('ready');
   });
 
   it('rejects when the removal fails, and the next launch completes it', async () => {
