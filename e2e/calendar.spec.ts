@@ -29,6 +29,16 @@ test('a horizontal swipe pages the month', async ({ page }) => {
   await expect(page.getByTestId('day-cell-2027-12-04')).toBeInViewport({ ratio: 0.9 });
 });
 
+test('Today returns to the current month after a swipe', async ({ page }) => {
+  await openPreview(page);
+  await dragByOffset(page.getByTestId('month-grid'), { x: -150 });
+  await expect(page.getByTestId('day-cell-2027-11-17')).toHaveCount(0);
+
+  await getButton(page, 'Today').click();
+
+  await expect(page.getByTestId('day-cell-2027-11-17')).toBeInViewport();
+});
+
 test('dragging the handle up collapses the grid to the selected week', async ({ page }) => {
   await openPreview(page);
 

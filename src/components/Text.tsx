@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
@@ -23,10 +24,14 @@ export function Text({
   ...props
 }: TextProps) {
   const { typography, textColors } = useTheme();
+  // With a fixed line height, a rounding error makes iOS shrink the text to its minimum size.
+  const variantStyle = props.adjustsFontSizeToFit
+    ? omit(typography[variant], ['lineHeight'])
+    : typography[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={isInFixedShape ? MAX_TEXT_SCALE_IN_FIXED_SHAPE : MAX_TEXT_SCALE}
-      style={[typography[variant], textColors[color], style]}
+      style={[variantStyle, textColors[color], style]}
       {...props}
     />
   );

@@ -1,4 +1,5 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { omit } from 'es-toolkit';
 import type { ComponentType, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
@@ -19,6 +20,8 @@ export function TextField({ variant = 'body', color = 'text', style, ...props }:
   const { colors, scheme, typography, textColors } = useTheme();
   const isInSheet = useBottomSheetInternal(true) !== null;
   const Input = (isInSheet ? BottomSheetTextInput : TextInput) as ComponentType<InputProps>;
+  // In a text input, iOS aligns the glyphs with the bottom of a fixed line height.
+  const variantStyle = omit(typography[variant], ['lineHeight']);
   return (
     <Input
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
@@ -26,7 +29,7 @@ export function TextField({ variant = 'body', color = 'text', style, ...props }:
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.accent}
       selectionHandleColor={colors.accent}
-      style={[styles.input, typography[variant], textColors[color], style]}
+      style={[styles.input, variantStyle, textColors[color], style]}
       {...props}
     />
   );

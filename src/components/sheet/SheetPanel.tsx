@@ -1,20 +1,19 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { Easing, useReducedMotion, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/useBackButton';
 import { useCalendarRequest } from '@/hooks/useCalendarRequest';
 import { useOpenEditorRegistration } from '@/hooks/useOpenEditorRegistration';
-import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/theme/metrics';
+import { RADII, SPACING } from '@/theme/metrics';
 import { FADE_IN } from '@/theme/motion';
 import { createStylesHook } from '@/theme/theme';
 
-import { DRAG_INDICATOR_HEIGHT, DragIndicator } from '../DragIndicator';
+import { DragIndicator } from '../DragIndicator';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SetOpenSheetCountContext } from './SheetHost';
+import { useSheetBounds } from './useSheetBounds';
 
 const SLIDE_ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
 
@@ -42,7 +41,7 @@ export function SheetPanel({
   children,
 }: SheetPanelProps) {
   const styles = useStyles();
-  const { marginHorizontal, maxHeight, paddingBottom } = useSheetBounds();
+  const { topInset, marginHorizontal, maxHeight, paddingBottom } = useSheetBounds();
   const setOpenSheetCount = use(SetOpenSheetCountContext);
   const sheetRef = useRef<BottomSheet>(null);
   const isMotionReduced = useReducedMotion();
@@ -80,7 +79,8 @@ export function SheetPanel({
     <Animated.View
       entering={isMotionReduced ? FADE_IN : undefined}
       role="dialog"
-      aria-modal={isOpen}
+      collapsable={false}
+      accessibilityViewIsModal={isOpen}
       aria-hidden={!isOpen}
       onAccessibilityEscape={requestClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
@@ -101,6 +101,7 @@ export function SheetPanel({
         android_keyboardInputMode="adjustPan"
         handleComponent={DragIndicator}
         backgroundComponent={SheetBackground}
+        topInset={topInset}
         style={{ marginHorizontal }}
         onAnimate={(_, toIndex) => toIndex === 0 && setPhase('opening')}
         onChange={(index) => index === 0 && setPhase('open')}
@@ -120,17 +121,6 @@ export function SheetPanel({
 /** The library's background carries an untranslated accessibility label. */
 function SheetBackground() {
   return <View style={useStyles().background} />;
-}
-
-function useSheetBounds() {
-  const frame = useSafeAreaFrame();
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  return {
-    marginHorizontal: Math.max(0, (frame.width - MAX_CONTENT_WIDTH) / 2),
-    maxHeight: frame.height - insets.top - SPACING.sm - DRAG_INDICATOR_HEIGHT - keyboardHeight,
-    paddingBottom: SPACING.md + (keyboardHeight > 0 ? 0 : insets.bottom),
-  };
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -62,6 +62,8 @@ export function Checklist({ date, items, onReorder }: ChecklistProps) {
         }
         itemLayoutAnimation={LAYOUT_TRANSITION}
         skipEnteringExitingAnimations
+        // On Android, clipping makes rows vanish during the layout animation.
+        removeClippedSubviews={false}
         windowSize={7}
         onScrollBeginDrag={() => setOpenRow(null)}
         contentContainerStyle={{ paddingBottom: toolbarClearance }}

@@ -60,7 +60,7 @@ export function CustomRepeatEditor({
           label={t('task.repeat.frequency')}
           options={REPEAT_RULES.map((rule) => ({
             value: rule,
-            label: t(`task.repeat.rules.${rule}`),
+            label: t(`task.repeat.shortRules.${rule}`),
           }))}
           value={value.rule}
           onChange={(rule) => onChange({ ...value, rule })}

@@ -25,7 +25,12 @@ export function IntervalStepper({ value, onChange }: IntervalStepperProps) {
         disabled={value <= 1}
         onPress={() => onChange(value - 1)}
       />
-      <Text aria-live="polite" variant="bodyStrong" isInFixedShape style={styles.count}>
+      <Text
+        accessibilityLiveRegion="polite"
+        variant="bodyStrong"
+        isInFixedShape
+        style={styles.count}
+      >
         {formatNumber(value)}
       </Text>
       <IconButton
