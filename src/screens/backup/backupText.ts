@@ -3,7 +3,7 @@ import { compact, round } from 'es-toolkit';
 import type { Localization } from '@/i18n/localization';
 import type { Translator } from '@/i18n/translator';
 import { MAX_BACKUP_MEGABYTES } from '@/lib/backup/backupFormat';
-import { isSameYear, type IsoDate } from '@/lib/dates/isoDate';
+import { type IsoDate } from '@/lib/dates/isoDate';
 import { getLocalDate, getLocalTime, type Timestamp } from '@/lib/dates/wallClock';
 import type { BackupTarget } from '@/lib/settings/settings';
 import type { StoredBackup } from '@/services/backupStore';
@@ -19,12 +19,11 @@ export function formatTimestamp(
   timestamp: Timestamp,
   today: IsoDate,
 ): string {
-  const { t, formatDate, formatTime, getRelativeDayName } = localization;
+  const { t, formatMonthDay, formatTime, getRelativeDayName } = localization;
   const instant = new Date(timestamp);
   const date = getLocalDate(instant);
-  const style = isSameYear(date, today) ? 'monthDay' : 'monthDayYear';
   return t('common.dateAtTime', {
-    date: getRelativeDayName(date, today) ?? formatDate(date, style),
+    date: getRelativeDayName(date, today) ?? formatMonthDay(date, today),
     time: formatTime(getLocalTime(instant)),
   });
 }

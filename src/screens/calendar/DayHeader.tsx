@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
-import { isSameYear, type IsoDate } from '@/lib/dates/isoDate';
+import { type IsoDate } from '@/lib/dates/isoDate';
 import type { Task } from '@/lib/model/types';
 import { countOpenTasks } from '@/lib/tasks/checklist';
 import { SPACING } from '@/theme/metrics';
@@ -18,12 +18,10 @@ function preventWrapping(text: string): string {
 }
 
 export function DayHeader({ date, items }: { date: IsoDate; items: readonly Task[] }) {
-  const { t, formatDate, formatShortDate, getRelativeDayName } = useLocalization();
+  const { t, formatDate, formatMonthDay, formatShortDate, getRelativeDayName } = useLocalization();
   const today = useAppState((state) => state.today);
   const relativeName = getRelativeDayName(date, today);
-  const dateText = relativeName
-    ? formatShortDate(date, today)
-    : formatDate(date, isSameYear(date, today) ? 'monthDay' : 'monthDayYear');
+  const dateText = relativeName ? formatShortDate(date, today) : formatMonthDay(date, today);
   const openCount = countOpenTasks(items);
 
   return (

@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { Localization } from '@/i18n/localization';
-import { countDaysBetween, isSameYear, type IsoDate } from '@/lib/dates/isoDate';
+import { countDaysBetween, type IsoDate } from '@/lib/dates/isoDate';
 import { formatDayCounter, getMilestoneProgress, getNextMilestone } from '@/lib/dday/milestones';
 import type { DDay } from '@/lib/model/types';
 import { RADII, SPACING } from '@/theme/metrics';
@@ -20,10 +20,10 @@ interface DDayCardProps {
 function describeNextMilestone(
   startDate: IsoDate,
   today: IsoDate,
-  { t, formatDate }: Localization,
+  { t, formatMonthDay }: Localization,
 ) {
   const { date, dayCount } = getNextMilestone(startDate, today);
-  const dateText = formatDate(date, isSameYear(date, today) ? 'monthDay' : 'monthDayYear');
+  const dateText = formatMonthDay(date, today);
   const isToday = date === today;
   return {
     isToday,

@@ -9,13 +9,13 @@ import { TextField } from '@/components/TextField';
 import { useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { IsoDate } from '@/lib/dates/isoDate';
-import type { DDayTitleError } from '@/lib/dday/ddayEdits';
 import { formatDayCounter } from '@/lib/dday/milestones';
 import { MAX_TITLE_LENGTH } from '@/lib/model/textLimits';
+import { type TitleError } from '@/lib/model/titleRules';
 
 interface TitleFieldProps {
   value: string;
-  error: DDayTitleError | undefined;
+  error: TitleError | undefined;
   autoFocus: boolean;
   onChangeText: (title: string) => void;
 }

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/screen/FormScreen';
 import { useApp, useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
-import { validateDDayTitle } from '@/lib/dday/ddayEdits';
+import { validateTitle } from '@/lib/model/titleRules';
 import { addDDay, deleteDDay, updateDDay } from '@/store/ddayActions';
 
 import { StartDateField, TitleField } from './DDayFormFields';
@@ -51,7 +51,7 @@ export function DDayFormScreen({ route }: StaticScreenProps<{ ddayId?: string }>
     >
       <form.Field
         name="title"
-        validators={{ onChange: ({ value }) => validateDDayTitle(value) ?? undefined }}
+        validators={{ onChange: ({ value }) => validateTitle(value) ?? undefined }}
       >
         {(field) => (
           <TitleField

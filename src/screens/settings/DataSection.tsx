@@ -4,7 +4,6 @@ import { GroupedList } from '@/components/GroupedList';
 import { ListRow } from '@/components/ListRow';
 import { useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
-import { isSameYear } from '@/lib/dates/isoDate';
 import { getLocalDate } from '@/lib/dates/wallClock';
 
 export function DataSection() {
@@ -41,11 +40,10 @@ export function DataSection() {
 }
 
 function useLastBackupText(): string {
-  const { t, formatDate, getRelativeDayName } = useLocalization();
+  const { t, formatMonthDay, getRelativeDayName } = useLocalization();
   const lastBackupAt = useAppState((state) => state.data.settings.lastBackupAt);
   const today = useAppState((state) => state.today);
   if (lastBackupAt === null) return t('settings.backup.never');
   const date = getLocalDate(new Date(lastBackupAt));
-  const dateStyle = isSameYear(date, today) ? 'monthDay' : 'monthDayYear';
-  return getRelativeDayName(date, today) ?? formatDate(date, dateStyle);
+  return getRelativeDayName(date, today) ?? formatMonthDay(date, today);
 }

@@ -113,11 +113,11 @@ describe('appearance', () => {
   it('applies a language at once', async () => {
     await openSettings();
     await pressButton(/Language/);
-    const backButton = screen.getByRole('button', { name: 'Back' });
 
     await pressControl('radio', 'Deutsch');
-    await performAction(() => fireEvent.press(backButton));
+    await pressButton('Zurück');
 
+    expect(screen.getByText('Wochenbeginn')).toBeOnTheScreen();
     expect(screen.getByText('Vereinigte Staaten')).toBeOnTheScreen();
   });
 
