@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
@@ -34,10 +35,12 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   if (!hasLaunched) return null;
 
   const scheme = themeSetting === 'system' ? systemScheme : themeSetting;
+  const barStyle = scheme === 'dark' ? 'light' : 'dark';
   const theme = createTheme(scheme, usesFont && fontStatus === 'loaded' ? font : null);
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barStyle} />
+      <NavigationBar style={barStyle} />
       <View style={{ flex: 1, backgroundColor: theme.colors.background }}>{children}</View>
     </ThemeContext>
   );
