@@ -53,24 +53,24 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}
       {leading}
-      <View
-        style={[styles.labels, value === undefined ? styles.onlyLabels : styles.labelsBesideValue]}
-      >
-        <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
-        {description !== undefined && (
-          <Text variant="caption" color="secondaryText">
-            {description}
-          </Text>
+      <View style={styles.texts}>
+        <View style={styles.labels}>
+          <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+          {description !== undefined && (
+            <Text variant="caption" color="secondaryText">
+              {description}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <View style={styles.valueGroup}>
+            {valuePrefix}
+            <Text variant={valueVariant} color={valueColor} numberOfLines={2} style={styles.value}>
+              {value}
+            </Text>
+          </View>
         )}
       </View>
-      {value !== undefined && (
-        <View style={styles.valueGroup}>
-          {valuePrefix}
-          <Text variant={valueVariant} color={valueColor} numberOfLines={2} style={styles.value}>
-            {value}
-          </Text>
-        </View>
-      )}
       {trailing && <View style={styles.trailing}>{trailing}</View>}
       {accessory && (
         <Icon
@@ -99,17 +99,19 @@ const styles = StyleSheet.create({
     paddingLeft: ROW_INSET,
     paddingRight: SPACING.md,
   },
-  labels: { gap: 2, paddingVertical: SPACING.sm },
-  onlyLabels: { flex: 1 },
-  labelsBesideValue: { maxWidth: '52%' },
-  valueGroup: {
+  // A value that does not fit beside its label moves below it.
+  texts: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 6,
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
-  value: { flexShrink: 1, paddingVertical: SPACING.xs, textAlign: 'right' },
+  labels: { maxWidth: '100%', gap: 2 },
+  valueGroup: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  value: { flexShrink: 1 },
   trailing: { maxWidth: '65%' },
   accessory: { marginLeft: -6 },
 });

@@ -30,6 +30,7 @@ export function Text({
     : typography[variant];
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={isInFixedShape ? MAX_TEXT_SCALE_IN_FIXED_SHAPE : MAX_TEXT_SCALE}
       style={[variantStyle, textColors[color], style]}
       {...props}

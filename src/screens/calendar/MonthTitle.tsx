@@ -9,18 +9,17 @@ import { SheetScrollView } from '@/components/sheet/SheetScrollView';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useApp, useAppState } from '@/hooks/useApp';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLocalization } from '@/hooks/useLocalization';
 import { getMonth, getMonthRange, parseIsoDate, type IsoDate } from '@/lib/dates/isoDate';
 import { showPageOfDate } from '@/store/calendarActions';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 
-import { useCalendarLayout } from './calendarLayout';
-
 /** The visible month and year. A press opens the month picker. */
 export function MonthTitle() {
   const app = useApp();
   const { t, formatDate } = useLocalization();
-  const { isNarrow } = useCalendarLayout();
+  const isNarrow = useIsNarrowWindow();
   const date = useAppState((state) => getMonthRange(getMonth(state.visibleDate)).start);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 

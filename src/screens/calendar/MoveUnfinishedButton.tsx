@@ -5,6 +5,7 @@ import { Pill } from '@/components/Pill';
 import { Sheet } from '@/components/sheet/Sheet';
 import { Text } from '@/components/Text';
 import { useApp, useAppState } from '@/hooks/useApp';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { IsoDate } from '@/lib/dates/isoDate';
 import { countOverdueTasks, listOverdueTasks } from '@/lib/tasks/overdueTasks';
@@ -13,14 +14,13 @@ import { moveOverdueTasks } from '@/store/taskActions';
 import { RADII } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/theme';
 
-import { useCalendarLayout } from './calendarLayout';
 import { OverdueTaskList } from './OverdueTaskList';
 
 export function MoveUnfinishedButton() {
   const app = useApp();
   const { t, formatNumber } = useLocalization();
   const styles = useStyles();
-  const { isNarrow } = useCalendarLayout();
+  const isNarrow = useIsNarrowWindow();
   const today = useAppState((state) => state.today);
   const overdueCount = useAppState((state) => countOverdueTasks(state.data.tasks, state.today));
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -7,14 +7,12 @@ export const ADD_BUTTON_SIZE = 56;
 
 const MIN_TWO_COLUMN_WIDTH = 840;
 const MIN_TABLET_WIDTH = 600;
-const MIN_REGULAR_WIDTH = 360;
 const MIN_REGULAR_HEIGHT = 700;
 /** In a tablet's single column, one week row takes this fraction of the window's height. */
 const TABLET_ROW_FRACTION = 0.088;
 
 export interface CalendarLayout {
   hasTwoColumns: boolean;
-  isNarrow: boolean;
   isShort: boolean;
   /** The height of a week row in the single-column layout. */
   rowHeight: number;
@@ -31,7 +29,6 @@ export function useCalendarLayout(): CalendarLayout {
   const isTablet = width >= MIN_TABLET_WIDTH && !isShort;
   return {
     hasTwoColumns: width > height && width >= MIN_TWO_COLUMN_WIDTH,
-    isNarrow: width < MIN_REGULAR_WIDTH,
     isShort,
     rowHeight: isTablet ? Math.round(height * TABLET_ROW_FRACTION) : phoneRowHeight,
     toolbarBottom,

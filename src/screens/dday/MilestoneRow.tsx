@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ROW_INSET } from '@/components/GroupedList';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { Milestone } from '@/lib/dday/milestones';
 import { SPACING } from '@/theme/metrics';
@@ -27,10 +28,11 @@ function getStatus(milestone: Milestone, nextMilestone: Milestone): MilestoneSta
 
 export function MilestoneRow({ milestone, nextMilestone }: MilestoneRowProps) {
   const { t, formatDate } = useLocalization();
+  const isNarrow = useIsNarrowWindow();
   const status = getStatus(milestone, nextMilestone);
   const isEmphasized = status === 'next' || milestone.isMajor;
   const name = t('dday.dayCount', { count: milestone.dayCount });
-  const date = formatDate(milestone.date, 'weekdayMonthDayYear');
+  const date = formatDate(milestone.date, isNarrow ? 'monthDayYear' : 'weekdayMonthDayYear');
   return (
     <View
       accessible

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 
 import type { Localization } from '@/i18n/localization';
 import { getWeekday, listWeekDates, parseIsoDate, type IsoDate } from '@/lib/dates/isoDate';
@@ -23,7 +23,7 @@ export function formatRuleDay(localization: Localization, rule: RepeatRule, date
     case 'daily':
       return t('task.repeat.every.daily');
     case 'weekly':
-      return formatDate(date, 'weekday');
+      return upperFirst(formatDate(date, 'weekday'));
     case 'monthly':
       return day > MIN_DAYS_PER_MONTH
         ? t('task.repeat.clampedDayOfMonth', { day: formatNumber(day) })
