@@ -88,6 +88,8 @@ const plugins: ExpoConfig['plugins'] = [
   './plugins/withoutPushEntitlement',
   ['expo-notifications', { icon: './assets/icons/notification.png', color: COLORS.light.accent }],
   'expo-background-task',
+  // Without the scene life cycle, an app built with the iOS 27 SDK terminates at launch.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ['expo-local-authentication', { faceIDPermission: NATIVE_STRINGS.en.face_id_prompt }],
   ['expo-secure-store', { configureAndroidBackup: false }],
   [

@@ -33,6 +33,12 @@ function checkInfoPlist(directory: string) {
   const info = readPlist(directory, 'ios/Jotday/Info.plist');
   const schemes = IOSConfig.Scheme.getSchemesFromPlist(info);
 
+  runCheck('ios: the app adopts the scene life cycle', () => {
+    assert.match(JSON.stringify(info.UIApplicationSceneManifest), /EXExpoAppSceneDelegate/);
+    const appDelegate = readText(directory, 'ios/Jotday/AppDelegate.swift');
+    assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  });
+
   runCheck('ios: the app and Google Sign-In URL schemes are registered', () => {
     assert.deepEqual(difference(['jotday', 'com.googleusercontent.apps.123-check'], schemes), []);
   });
