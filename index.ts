@@ -4,7 +4,7 @@ import { createElement, useEffect } from 'react';
 
 import { App } from '@/App';
 import { defineBackgroundRefresh } from '@/platform/backgroundTask';
-import { deleteTransferCopy } from '@/platform/fileTransfer';
+import { deleteStaleCopies } from '@/platform/fileTransfer';
 import { startOrientationLock } from '@/platform/orientationLock';
 import { createPlatformServices } from '@/platform/platformServices';
 import { getRuntime } from '@/runtime';
@@ -12,7 +12,7 @@ import { getRuntime } from '@/runtime';
 // <App> hides the splash screen when its first screen is complete.
 void preventAutoHideAsync();
 startOrientationLock();
-deleteTransferCopy();
+deleteStaleCopies();
 
 const services = createPlatformServices();
 

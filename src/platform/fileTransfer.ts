@@ -1,29 +1,43 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileTransfer } from '@/services/fileTransfer';
+
+import { APP_ID } from './appIdentifiers';
 
 // Some Android document providers report a JSON file as one of the two generic types.
 const PICKABLE_MIME_TYPES = ['application/json', 'application/octet-stream', 'text/plain'];
 
 const getTransferDirectory = () => new Directory(Paths.cache, 'file-transfer');
 
+/** The iOS picker imports a file here before expo-document-picker copies it to the cache. */
+const getIosInboxDirectory = () =>
+  new Directory(Paths.document.parentDirectory, 'tmp', `${APP_ID}-Inbox`);
+
+function deleteCachedCopies(): void {
+  const directories = [getTransferDirectory()];
+  if (Platform.OS === 'ios') directories.push(getIosInboxDirectory());
+  for (const directory of directories) {
+    if (directory.exists) directory.delete();
+  }
+}
+
 /**
- * Deletes the unencrypted copy that the last transfer left in the cache. A transfer cannot delete
+ * Runs at launch and before each transfer, where a failure is only logged. A transfer cannot delete
  * its own copy: on Android the receiving app reads it after the share sheet closes.
  */
-export function deleteTransferCopy(): void {
+export function deleteStaleCopies(): void {
   try {
-    const directory = getTransferDirectory();
-    if (directory.exists) directory.delete();
+    deleteCachedCopies();
   } catch (error) {
-    console.error('Deleting the file transfer directory failed', error);
+    console.error('deleteCachedCopies failed', error);
   }
 }
 
 function resetTransferDirectory(): Directory {
-  deleteTransferCopy();
+  deleteStaleCopies();
   const directory = getTransferDirectory();
   directory.create({ idempotent: true });
   return directory;
@@ -31,6 +45,8 @@ function resetTransferDirectory(): Directory {
 
 export function createFileTransfer(): FileTransfer {
   return {
+    deleteCachedCopies,
+
     async pickFile() {
       const { assets } = await getDocumentAsync({
         type: PICKABLE_MIME_TYPES,

@@ -1,8 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
-import { createFileTransfer, deleteTransferCopy } from '../fileTransfer';
+import { APP_ID } from '../appIdentifiers';
+import { createFileTransfer, deleteStaleCopies } from '../fileTransfer';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -23,6 +25,12 @@ function mockPickedFile(text: string): File {
 function getLastSharedFile(): File {
   const [uri] = jest.mocked(shareAsync).mock.lastCall;
   return new File(uri);
+}
+
+function failNextDeletion(): void {
+  jest.spyOn(Directory.prototype, 'delete').mockImplementationOnce(() => {
+    throw new Error('Permission denied');
+  });
 }
 
 it('resolves with null when the user cancels the picker', async () => {
@@ -67,10 +75,49 @@ it('saves the same file name twice', async () => {
   expect(await getLastSharedFile().text()).toBe('second');
 });
 
-it('deletes the shared copy in deleteTransferCopy', async () => {
-  await fileTransfer.saveFile('backup.json', '{}');
+describe('deleteCachedCopies', () => {
+  it('deletes the copy of a saved file', async () => {
+    await fileTransfer.saveFile('backup.json', '{}');
 
-  deleteTransferCopy();
+    fileTransfer.deleteCachedCopies();
 
-  expect(getLastSharedFile().exists).toBe(false);
+    expect(getLastSharedFile().exists).toBe(false);
+  });
+
+  it('deletes the copy of a picked file', async () => {
+    mockPickedFile('{}');
+    await fileTransfer.pickFile();
+
+    fileTransfer.deleteCachedCopies();
+
+    expect(Paths.cache.list()).toEqual([]);
+  });
+
+  it("deletes the system picker's inbox on iOS only", () => {
+    const inbox = new Directory(Paths.document.parentDirectory, 'tmp', `${APP_ID}-Inbox`);
+    inbox.create({ intermediates: true });
+
+    fileTransfer.deleteCachedCopies();
+
+    expect(inbox.exists).toBe(Platform.OS !== 'ios');
+  });
+
+  it('throws when a copy cannot be deleted', async () => {
+    await fileTransfer.saveFile('backup.json', '{}');
+    failNextDeletion();
+
+    expect(() => fileTransfer.deleteCachedCopies()).toThrow('Permission denied');
+  });
+});
+
+describe('deleteStaleCopies', () => {
+  it('logs a failure instead of throwing it', async () => {
+    const logError = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    await fileTransfer.saveFile('backup.json', '{}');
+    failNextDeletion();
+
+    deleteStaleCopies();
+
+    expect(logError).toHaveBeenCalledWith('deleteCachedCopies failed', expect.any(Error));
+  });
 });
