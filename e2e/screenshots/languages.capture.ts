@@ -101,5 +101,23 @@ for (const language of LANGUAGES) {
       await getButton(page, t('passcode.forgot.title')).click();
       await captureScreen(page, 'forgot-passcode');
     });
+
+    test('lists and widgets', async ({ page }) => {
+      await getRow(page, t('calendar.moveUnfinished.button')).click();
+      await captureScreen(page, 'move-sheet');
+      await getButton(page.getByRole('dialog'), t('common.today')).click();
+      await captureScreen(page, 'undo-toast');
+      // Dismisses the toast.
+      await page.clock.fastForward(10_000);
+      await getButton(page, t('calendar.categories')).click();
+      await captureScreen(page, 'categories');
+      await getButton(page, t('common.back')).click();
+      await getButton(page, t('calendar.search')).click();
+      await captureScreen(page, 'search');
+      await getButton(page, t('common.back')).click();
+      await getButton(page, t('calendar.settings')).click();
+      await getButton(page, t('settings.widgets')).click();
+      await captureScreen(page, 'widgets');
+    });
   });
 }

@@ -57,8 +57,11 @@ function createLocalization(language: Language, deviceLocale: DeviceLocale): Loc
   const getTimeFormat = once(() => createFormat(getTimeOptions(uses24HourClock)));
   const getNumberFormat = once(() => new Intl.NumberFormat(localeTag));
 
-  const formatDate: Localization['formatDate'] = (date, style) =>
-    getDateFormat(style).format(toUtcMs(date));
+  const formatDate: Localization['formatDate'] = (date, style) => {
+    const text = getDateFormat(style).format(toUtcMs(date));
+    // Intl abbreviates a Vietnamese month only when it is part of a date.
+    return language === 'vi' && style === 'shortMonth' ? text.replace('Tháng', 'Thg') : text;
+  };
 
   const formatShortDate: Localization['formatShortDate'] = (date, today) =>
     formatDate(date, isSameYear(date, today) ? 'weekdayMonthDay' : 'weekdayMonthDayYear');

@@ -35,6 +35,10 @@ describe('formatDate', () => {
     expect(buildLocalization('en', { regionCode }).formatDate(DATE, 'monthDayYear')).toBe(expected);
   });
 
+  it('abbreviates a stand-alone Vietnamese month', () => {
+    expect(buildLocalization('vi').formatDate(DATE, 'shortMonth')).toBe('Thg 11');
+  });
+
   it('ignores the device region for a language that names its own', () => {
     const { formatDate } = buildLocalization('pt-BR', { regionCode: 'PT' });
 

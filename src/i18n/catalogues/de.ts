@@ -14,7 +14,7 @@ export const de: Catalogue<'de'> = {
     edit: 'Bearbeiten',
     moveDown: 'Nach unten',
     moveUp: 'Nach oben',
-    none: 'Keine',
+    none: 'Ohne',
     off: 'Aus',
     on: 'Ein',
     openSettings: 'Einstellungen öffnen',
@@ -174,7 +174,7 @@ export const de: Catalogue<'de'> = {
       noEndDate: 'Kein Enddatum',
     },
     reminder: {
-      none: 'Keine',
+      none: 'Ohne',
       offsets: {
         min0: 'Pünktlich',
         min5: '5 Min. vorher',
@@ -346,7 +346,7 @@ export const de: Catalogue<'de'> = {
       system: 'System',
       handwriting: 'Handschrift nutzen',
       sample: 'Dein Tag, Zeile für Zeile',
-      previewOpenTask: 'Hafermilch und Eier',
+      previewOpenTask: 'Milch und Eier',
       previewDoneTask: 'Blumen gießen',
       previewCategory: 'Zuhause',
       latinScript: 'Lateinisch',
@@ -625,7 +625,7 @@ export const de: Catalogue<'de'> = {
       iosHomeScreen: {
         title: 'Auf dem Home-Bildschirm',
         step1: 'Halte eine freie Stelle auf dem Home-Bildschirm gedrückt.',
-        step2: 'Tippe auf „Bearbeiten“ und „Widget hinzufügen“, in älteren Versionen auf +.',
+        step2: 'Tippe auf „Bearbeiten“ und „Widget hinzufügen“, in älteren Versionen auf\u00A0+.',
         step3: 'Suche Jotday, wähle eine Größe und tippe auf „Widget hinzufügen“.',
       },
       iosLockScreen: {

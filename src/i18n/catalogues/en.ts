@@ -71,7 +71,7 @@ export const en = {
       tooManyTasks: 'Days with more than {{limit, number}} tasks can’t be reordered.',
     },
     moveUnfinished: {
-      // A pill beside the day's title: about 16 letters.
+      // A pill beside the day's title: about 12 letters.
       button: 'Move unfinished',
       nothingToMove: 'Nothing left to move',
       title_one: 'Move {{count, number}} unfinished task',
@@ -133,7 +133,7 @@ export const en = {
     },
     repeat: {
       rules: { daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
-      // Four segments share one row: about 8 letters each.
+      // Four segments share one row: about 7 letters each.
       shortRules: { daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
       every: {
         daily: 'Every day',
@@ -582,7 +582,7 @@ export const en = {
   },
   widgets: {
     heading: '{{weekday}} {{day}}',
-    // Follows a large number.
+    // Follows a large number: about 7 letters.
     countSuffix_one: 'left',
     countSuffix_other: 'left',
     tasksLeft_one: '{{count, number}} task left',

@@ -103,7 +103,7 @@ export const fr: Catalogue<'fr'> = {
       submit: 'Enregistrer la tâche',
       dateLabel: 'Date\u00A0: {{date}}',
       categoryLabel: 'Catégorie\u00A0: {{name}}',
-      noCategory: 'Sans catégorie',
+      noCategory: 'Non classée',
       tooManyLines: 'Rien n’a été ajouté. Collez jusqu’à {{limit, number}} lignes à la fois.',
     },
   },
@@ -144,7 +144,7 @@ export const fr: Catalogue<'fr'> = {
         monthly: 'Chaque mois',
         yearly: 'Chaque année',
       },
-      shortRules: { daily: 'Jour', weekly: 'Semaine', monthly: 'Mois', yearly: 'Année' },
+      shortRules: { daily: 'Jour', weekly: 'Sem.', monthly: 'Mois', yearly: 'Année' },
       every: {
         daily: 'Tous les jours',
         weekly: 'Toutes les semaines',
@@ -377,8 +377,8 @@ export const fr: Catalogue<'fr'> = {
       title: 'Police',
       system: 'Système',
       handwriting: 'Police manuscrite',
-      sample: 'Ma journée, ligne par ligne',
-      previewOpenTask: 'Lait d’avoine et œufs',
+      sample: 'Une ligne, une tâche',
+      previewOpenTask: 'Lait et œufs',
       previewDoneTask: 'Arroser les plantes',
       previewCategory: 'Maison',
       latinScript: 'Latin',
@@ -663,7 +663,7 @@ export const fr: Catalogue<'fr'> = {
         title: 'Ajouter à l’écran d’accueil',
         step1: 'Maintenez le doigt sur une zone vide de l’écran d’accueil.',
         step2:
-          'Touchez Modifier, puis «\u00A0Ajouter un widget\u00A0». Sur les anciennes versions, touchez +.',
+          'Touchez Modifier, puis «\u00A0Ajouter un widget\u00A0». Sur les anciennes versions, touchez\u00A0+.',
         step3:
           'Recherchez Jotday, choisissez une taille et touchez «\u00A0Ajouter un widget\u00A0».',
       },

@@ -68,9 +68,9 @@ export const id: Catalogue<'id'> = {
       tooManyTasks: 'Hari dengan lebih dari {{limit, number}} tugas tidak dapat diurutkan.',
     },
     moveUnfinished: {
-      button: 'Pindahkan sisa',
+      button: 'Pindahkan',
       nothingToMove: 'Tidak ada yang perlu dipindahkan',
-      title_other: 'Pindahkan {{count, number}} tugas yang belum selesai',
+      title_other: 'Pindahkan {{count, number}} tugas tertunda',
       subtitle: 'Tugas berulang tetap di tanggalnya.',
     },
     picker: {
@@ -326,7 +326,7 @@ export const id: Catalogue<'id'> = {
       title: 'Font',
       system: 'Sistem',
       handwriting: 'Tulisan tangan',
-      sample: 'Susun hari, baris demi baris',
+      sample: 'Catat baris demi baris',
       previewOpenTask: 'Susu dan telur',
       previewDoneTask: 'Siram tanaman',
       previewCategory: 'Rumah',
@@ -527,8 +527,8 @@ export const id: Catalogue<'id'> = {
         'Penyimpanan aman perangkat tidak merespons, jadi Jotday tetap terkunci. Jika terus terjadi, mulai ulang perangkat.',
     },
     biometrics: {
-      faceId: 'Buka dengan Face ID',
-      touchId: 'Buka dengan Touch ID',
+      faceId: 'Buka dengan Face\u00A0ID',
+      touchId: 'Buka dengan Touch\u00A0ID',
       face: 'Buka dengan wajah',
       fingerprint: 'Buka dengan sidik jari',
     },

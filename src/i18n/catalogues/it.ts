@@ -75,8 +75,8 @@ export const it: Catalogue<'it'> = {
       tooManyTasks: 'Non puoi riordinare i giorni con più di {{limit, number}} attività.',
     },
     moveUnfinished: {
-      button: 'Sposta arretrate',
-      nothingToMove: 'Niente da spostare',
+      button: 'Arretrate',
+      nothingToMove: 'Nessuna attività arretrata',
       title_one: 'Sposta {{count, number}} attività arretrata',
       title_many: 'Sposta {{count, number}} attività arretrate',
       title_other: 'Sposta {{count, number}} attività arretrate',
@@ -288,7 +288,7 @@ export const it: Catalogue<'it'> = {
     emptyAction: 'Aggiungi contagiorni',
     newCounter: 'Nuovo contagiorni',
     editCounter: 'Modifica contagiorni',
-    since: 'Dal giorno {{date}}',
+    since: 'Inizio: {{date}}',
     starts: 'Inizio: {{date}}',
     dayCount_one: '{{count}} giorno',
     dayCount_many: '{{count}} giorni',
@@ -392,7 +392,7 @@ export const it: Catalogue<'it'> = {
     },
   },
   backup: {
-    title: 'Backup e ripristino',
+    title: 'Backup',
     targetLabel: 'Posizione del backup',
     targets: { icloud: 'iCloud', gdrive: 'Google Drive' },
     status: {
@@ -645,7 +645,7 @@ export const it: Catalogue<'it'> = {
       iosHomeScreen: {
         title: 'Aggiungi alla schermata Home',
         step1: 'Tieni premuta un’area vuota della schermata Home.',
-        step2: 'Tocca Modifica, poi “Aggiungi widget”. Nelle versioni precedenti, tocca +.',
+        step2: 'Tocca Modifica, poi “Aggiungi widget”. Nelle versioni precedenti, tocca\u00A0+.',
         step3: 'Cerca Jotday, scegli una dimensione e tocca “Aggiungi widget”.',
       },
       iosLockScreen: {

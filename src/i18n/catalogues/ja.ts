@@ -317,7 +317,7 @@ export const ja: Catalogue<'ja'> = {
       title: 'フォント',
       system: 'システム',
       handwriting: '手書きフォントを使う',
-      sample: '今日の予定を一行ずつ',
+      sample: '予定を一行ずつ',
       previewOpenTask: '牛乳と卵を買う',
       previewDoneTask: '植物に水をやる',
       previewCategory: '家事',
@@ -343,7 +343,7 @@ export const ja: Catalogue<'ja'> = {
     },
   },
   backup: {
-    title: 'バックアップと復元',
+    title: 'バックアップ',
     targetLabel: 'バックアップ先',
     targets: { icloud: 'iCloud', gdrive: 'Google ドライブ' },
     status: {
@@ -402,7 +402,7 @@ export const ja: Catalogue<'ja'> = {
     restore: {
       reading: 'バックアップを読み込み中…',
       readingDetail: '確定するまでデータは変わりません。',
-      title: 'このバックアップを復元しますか？',
+      title: 'この内容で復元しますか？',
       message: 'このデバイスのJotdayのデータがすべて置き換わります。あとで元に戻せます。',
       recoveryMessage:
         'このバックアップでJotdayを開きます。読み込めなかったデータは削除されません。',

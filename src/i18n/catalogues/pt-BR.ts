@@ -75,8 +75,8 @@ export const ptBR: Catalogue<'pt-BR'> = {
       tooManyTasks: 'Não é possível reordenar dias com mais de {{limit, number}} tarefas.',
     },
     moveUnfinished: {
-      button: 'Mover atrasadas',
-      nothingToMove: 'Nada para mover',
+      button: 'Atrasadas',
+      nothingToMove: 'Nenhuma tarefa atrasada',
       title_one: 'Mover {{count, number}} tarefa atrasada',
       title_many: 'Mover {{count, number}} tarefas atrasadas',
       title_other: 'Mover {{count, number}} tarefas atrasadas',
@@ -641,7 +641,7 @@ export const ptBR: Catalogue<'pt-BR'> = {
       iosHomeScreen: {
         title: 'Adicionar à Tela de Início',
         step1: 'Mantenha pressionada uma área vazia da Tela de Início.',
-        step2: 'Toque em Editar e em Adicionar Widget. Em versões anteriores, toque em +.',
+        step2: 'Toque em Editar e em Adicionar Widget. Em versões anteriores, toque em\u00A0+.',
         step3: 'Busque o Jotday, escolha um tamanho e toque em Adicionar Widget.',
       },
       iosLockScreen: {

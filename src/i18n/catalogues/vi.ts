@@ -53,7 +53,7 @@ export const vi: Catalogue<'vi'> = {
     showMonth: 'Xem cả tháng',
     emptyDay: 'Chưa có việc nào. Chạm + để thêm',
     openTaskCount_other: '{{count, number}} việc chưa xong',
-    openCountCaption_other: 'còn {{count, number}} việc',
+    openCountCaption_other: 'còn {{count, number}}',
     milestone_other: '{{title}} · {{count}} ngày',
     row: {
       repeats: 'Lặp lại',
@@ -321,7 +321,7 @@ export const vi: Catalogue<'vi'> = {
       title: 'Phông chữ',
       system: 'Hệ thống',
       handwriting: 'Dùng chữ viết tay',
-      sample: 'Mỗi dòng một việc cần làm',
+      sample: 'Mỗi dòng một việc nhỏ',
       previewOpenTask: 'Mua sữa và trứng',
       previewDoneTask: 'Tưới cây',
       previewCategory: 'Gia đình',
@@ -522,8 +522,8 @@ export const vi: Catalogue<'vi'> = {
         'Bộ nhớ bảo mật của thiết bị không phản hồi nên Jotday vẫn khóa. Nếu lỗi tiếp diễn, hãy khởi động lại thiết bị.',
     },
     biometrics: {
-      faceId: 'Mở khóa bằng Face ID',
-      touchId: 'Mở khóa bằng Touch ID',
+      faceId: 'Mở khóa bằng Face\u00A0ID',
+      touchId: 'Mở khóa bằng Touch\u00A0ID',
       face: 'Mở khóa bằng khuôn mặt',
       fingerprint: 'Mở khóa bằng vân tay',
     },
@@ -589,7 +589,7 @@ export const vi: Catalogue<'vi'> = {
       iosHomeScreen: {
         title: 'Thêm vào Màn hình chính',
         step1: 'Chạm và giữ một vùng trống trên Màn hình chính.',
-        step2: 'Chạm Sửa, rồi chạm Thêm tiện ích. Ở phiên bản cũ, chạm +.',
+        step2: 'Chạm Sửa, rồi chạm Thêm tiện ích. Ở phiên bản cũ, chạm\u00A0+.',
         step3: 'Tìm Jotday, chọn kích cỡ rồi chạm Thêm tiện ích.',
       },
       iosLockScreen: {

@@ -311,7 +311,7 @@ export const zhHans: Catalogue<'zh-Hans'> = {
       title: '字体',
       system: '系统字体',
       handwriting: '使用手写字体',
-      sample: '一行一行，写下今天',
+      sample: '一行行写下今天',
       previewOpenTask: '买燕麦奶和鸡蛋',
       previewDoneTask: '给植物浇水',
       previewCategory: '家务',

@@ -311,7 +311,7 @@ export const zhHant: Catalogue<'zh-Hant'> = {
       title: '字體',
       system: '系統字體',
       handwriting: '使用手寫字體',
-      sample: '一行一行，寫下今天',
+      sample: '一行行寫下今天',
       previewOpenTask: '買燕麥奶和雞蛋',
       previewDoneTask: '幫植物澆水',
       previewCategory: '家事',
