@@ -18,7 +18,9 @@ import { THEME_SETTINGS } from '@/lib/settings/settings';
 import { SCHEMA_VERSION } from './backupFormat';
 
 const OFFSET_WITHOUT_COLON = /([+-]\d\d)(\d\d)$/;
+/** An appended record takes the next `sortOrder`, which must remain a safe integer. */
 const MAX_SORT_ORDER = 2 ** 52;
+const LOWERED_SORT_ORDER = 2 ** 51;
 
 /** Many JSON encoders omit a null field. */
 function createNullable<Schema extends z.ZodType>(schema: Schema) {
@@ -41,8 +43,9 @@ function createSetting<Schema extends z.ZodType>(schema: Schema) {
 const id = z.string().min(1);
 /** `seriesId@date` identifies a computed occurrence, so no stored task may have such an id. */
 const taskId = id.overwrite((text) => text.replaceAll('@', '_'));
-/** Clamped, so that the records appended after this one also get safe integers. */
-const sortOrder = z.int().overwrite((value) => Math.min(value, MAX_SORT_ORDER));
+const sortOrder = z
+  .int()
+  .overwrite((value) => (value > MAX_SORT_ORDER ? LOWERED_SORT_ORDER : value));
 const localeCode = z.string().normalize('NFKC').trim();
 const date = z.iso.date().refine(isSupportedDate, 'Date is outside the supported years');
 /** Also accepts RFC 3339's space in place of `T`, and ISO 8601's `+0900`. */

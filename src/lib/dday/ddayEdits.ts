@@ -1,9 +1,7 @@
-import { toSingleLine, validateTitle, type TitleError } from '@/lib/model/titleRules';
+import { toSingleLine } from '@/lib/model/titleRules';
 import type { AppData, DDay, EditContext } from '@/lib/model/types';
 
 export type DDayFields = Pick<DDay, 'title' | 'startDate'>;
-export type DDayTitleError = TitleError;
-export const validateDDayTitle = validateTitle;
 
 function normalizeFields({ title, startDate }: DDayFields): DDayFields {
   return { title: toSingleLine(title), startDate };

@@ -24,17 +24,14 @@ export function revertCategories(lists: Versions<readonly Category[]>): Reverted
 
   // A restored backup can hold more categories than the limit.
   const maxCount = Math.max(MAX_CATEGORY_COUNT, lists.before.length);
-  const keptCategories: Category[] = [];
   const idsByName = new Map<string, string>();
   const resolvedIds = new Map<string | null, string | undefined>();
   for (const category of currentFirst) {
     const name = normalizeCategoryName(category.name);
-    if (!idsByName.has(name) && keptCategories.length < maxCount) {
-      idsByName.set(name, category.id);
-      keptCategories.push(category);
-    }
+    if (!idsByName.has(name) && idsByName.size < maxCount) idsByName.set(name, category.id);
     resolvedIds.set(category.id, idsByName.get(name));
   }
+  const keptCategories = revertedList.filter(({ id }) => resolvedIds.get(id) === id);
 
   return {
     categories:

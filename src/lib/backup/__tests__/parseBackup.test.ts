@@ -118,7 +118,7 @@ describe('normalization', () => {
 
   it('lowers a sortOrder that has no safe successor', async () => {
     const task = buildTask({ sortOrder: Number.MAX_SAFE_INTEGER });
-    expect(await parseTasks(task)).toMatchObject([{ sortOrder: 2 ** 52 }]);
+    expect(await parseTasks(task)).toMatchObject([{ sortOrder: 2 ** 51 }]);
   });
 
   it('keeps a note above the length limit whole', async () => {

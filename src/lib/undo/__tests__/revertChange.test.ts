@@ -163,6 +163,12 @@ describe('categories', () => {
     expect(undoChange(data, deleteWork)).toEqual(data);
   });
 
+  it('restores a category to its index among others with the same sortOrder', () => {
+    const categories = data.categories.map((category) => ({ ...category, sortOrder: 0 }));
+    const result = undoChange({ ...data, categories }, deleteWork);
+    expect(result.categories.map(({ id }) => id)).toEqual(['work', 'home']);
+  });
+
   it('merges a restored category into one that took its name since', () => {
     const result = undoChange(data, deleteWork, addCategory('WORK'));
 
