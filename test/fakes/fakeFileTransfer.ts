@@ -10,6 +10,7 @@ export function createFakeFileTransfer() {
     saveFile: jest.fn(async (fileName: string, text: string) => {
       savedFiles.push({ fileName, text });
     }),
+    deleteCachedCopies: jest.fn(),
     setPickedFile(text: string, sizeBytes = Buffer.byteLength(text)) {
       const file = { sizeBytes, readText: jest.fn(async () => text) };
       pickedFile = file;

@@ -13,9 +13,10 @@ export type EraseResult = 'erased' | 'cancelled' | 'failed';
 
 /** Returns the app to a fresh install. Cloud backups are kept. */
 export async function eraseAllData(app: AppContext): Promise<EraseResult> {
-  const { backupStores, notifier, widgetPublisher } = app.services;
+  const { backupStores, fileTransfer, notifier, widgetPublisher } = app.services;
   try {
     await eraseStoredData(app);
+    fileTransfer.deleteCachedCopies();
     await notifier.cancelAll();
     await widgetPublisher.clearSnapshot();
     await backupStores.gdrive?.signOut();

@@ -48,6 +48,12 @@ describe('eraseAllData', () => {
     expect(services.notifier).toMatchObject({ pending: [], delivered: [], badgeCount: 0 });
   });
 
+  it('deletes the cached copies of backup files', async () => {
+    const { app, services } = await launchUnlockedRuntime(DATA);
+    await eraseAllData(app);
+    expect(services.fileTransfer.deleteCachedCopies).toHaveBeenCalledTimes(1);
+  });
+
   it('signs out of Google Drive', async () => {
     const { app, services } = await launchUnlockedRuntime(DATA);
 
@@ -85,6 +91,15 @@ describe('eraseAllData', () => {
     const { app, services } = await launchUnlockedRuntime(DATA);
     spyOnOperation(services).mockRejectedValue(new Error('Injected fault'));
 
+    expect(await eraseAllData(app)).toBe('failed');
+    expect(services.secureStorage.values.has('passcode')).toBe(true);
+  });
+
+  it('keeps the passcode when deleteCachedCopies throws', async () => {
+    const { app, services } = await launchUnlockedRuntime(DATA);
+    services.fileTransfer.deleteCachedCopies.mockImplementation(() => {
+      throw new Error('Injected fault');
+    });
     expect(await eraseAllData(app)).toBe('failed');
     expect(services.secureStorage.values.has('passcode')).toBe(true);
   });
