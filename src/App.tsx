@@ -24,7 +24,8 @@ export function App({ services }: { services: Services }) {
     <AppReactContext value={app}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <KeyboardProvider>
+          {/* Preloading can flash the keyboard over the splash screen and the Face ID prompt. */}
+          <KeyboardProvider preload={false}>
             <ThemeProvider>
               <ErrorBoundary
                 fallback={<UnexpectedErrorScreen onRestart={() => void restartApp()} />}
