@@ -16,12 +16,12 @@ deleteStaleCopies();
 
 const services = createPlatformServices();
 
-// A background launch evaluates this module and mounts no view.
+// On Android, a background launch evaluates this module and mounts no view.
 defineBackgroundRefresh(() => getRuntime(services).refreshOutputs());
 
 function Root() {
   useEffect(() => {
-    void services.lifecycle.reportLaunchUrl();
+    void services.lifecycle.handleRootMount();
   }, []);
   return createElement(App, { services });
 }

@@ -6,10 +6,10 @@ import type { Lifecycle, LifecycleStatus } from '@/services/lifecycle';
 
 interface PlatformLifecycle extends Lifecycle {
   /**
-   * Sends the launch URL to the URL listeners. Call it whenever the root component mounts: Android
-   * can start a new activity in a running JavaScript runtime, and emits no `url` event for it.
+   * Sends the launch URL to the URL listeners when the root component mounts again: Android can
+   * start a new activity in a running JavaScript runtime, and emits no `url` event for it.
    */
-  reportLaunchUrl(): Promise<void>;
+  handleRootMount(): Promise<void>;
 }
 
 /** iOS can report `unknown` while the app launches. */
@@ -19,6 +19,7 @@ function toLifecycleStatus(status: AppStateStatus): LifecycleStatus {
 
 export function createLifecycle(): PlatformLifecycle {
   const urlListeners = new Set<(url: string) => void>();
+  let mountCount = 0;
 
   return {
     getStatus: () => toLifecycleStatus(AppState.currentState),
@@ -39,7 +40,11 @@ export function createLifecycle(): PlatformLifecycle {
       };
     },
 
-    async reportLaunchUrl() {
+    async handleRootMount() {
+      mountCount += 1;
+      // The first mount shows today anyway. Its URL can be stale, because Android restores a killed
+      // activity with its original intent, and would then replace the date of a tapped reminder.
+      if (mountCount === 1) return;
       const url = await Linking.getInitialURL();
       if (url) for (const listener of urlListeners) listener(url);
     },

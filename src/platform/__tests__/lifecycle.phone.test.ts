@@ -20,31 +20,39 @@ it.each([
   expect(createLifecycle().getStatus()).toBe(expectedStatus);
 });
 
-it('reports the launch URL and then each later URL', async () => {
-  const { lifecycle, listener } = subscribeWithLaunchUrl('jotday://first');
+it('reports the URL of a url event', () => {
+  const { listener } = subscribeWithLaunchUrl(null);
   const [, emitUrlEvent] = jest.mocked(Linking.addEventListener).mock.lastCall;
 
-  await lifecycle.reportLaunchUrl();
-  emitUrlEvent({ url: 'jotday://second' });
+  emitUrlEvent({ url: 'jotday://today' });
 
-  expect(listener.mock.calls).toEqual([['jotday://first'], ['jotday://second']]);
+  expect(listener.mock.calls).toEqual([['jotday://today']]);
+});
+
+it('does not report the launch URL on the first mount', async () => {
+  const { lifecycle, listener } = subscribeWithLaunchUrl('jotday://today');
+
+  await lifecycle.handleRootMount();
+
+  expect(listener).not.toHaveBeenCalled();
 });
 
 it('reports the URL of a new activity after a launch without one', async () => {
   const { lifecycle, listener } = subscribeWithLaunchUrl(null);
-  await lifecycle.reportLaunchUrl();
+  await lifecycle.handleRootMount();
 
   jest.mocked(Linking.getInitialURL).mockResolvedValue('jotday://today');
-  await lifecycle.reportLaunchUrl();
+  await lifecycle.handleRootMount();
 
   expect(listener.mock.calls).toEqual([['jotday://today']]);
 });
 
 it('does not report the launch URL to a listener that unsubscribed', async () => {
   const { lifecycle, listener, unsubscribe } = subscribeWithLaunchUrl('jotday://today');
+  await lifecycle.handleRootMount();
 
   unsubscribe();
-  await lifecycle.reportLaunchUrl();
+  await lifecycle.handleRootMount();
 
   expect(listener).not.toHaveBeenCalled();
 });
