@@ -84,6 +84,15 @@ const setWrongType = defineCommand(
   (backup: JsonObject, { index, field, value }) => setField(backup, field, index, value),
 );
 
+const duplicateRecord = defineCommand(
+  'duplicateRecord',
+  { index, listName: fc.constantFrom('tasks', 'series', 'categories', 'ddays') },
+  (backup: JsonObject, { index, listName }) => {
+    const records = backup[listName];
+    if (Array.isArray(records)) records.push(cloneDeep(selectElement(records, index)));
+  },
+);
+
 const exceedCategoryLimit = defineCommand('exceedCategoryLimit', {}, (backup: JsonObject) => {
   const categories = range(200).map((categoryIndex) => ({
     id: `added-${categoryIndex}`,
@@ -92,6 +101,13 @@ const exceedCategoryLimit = defineCommand('exceedCategoryLimit', {}, (backup: Js
     sortOrder: -1,
   }));
   backup.categories = [categories, backup.categories].flat();
+});
+
+/** Another app may well derive the id of a stored occurrence from its series and date. */
+const deriveOccurrenceIds = defineCommand('deriveOccurrenceIds', {}, (backup: JsonObject) => {
+  for (const task of listObjects(backup.tasks)) {
+    if (task.seriesId) task.id = `${task.seriesId}@${task.date}`;
+  }
 });
 
 /** Replaces `length` characters of the text. With a long enough `length`, it truncates. */
@@ -107,7 +123,9 @@ export const backupMutation = fc.record({
     fc.oneof(
       { arbitrary: setBoundaryValue, weight: 20 },
       { arbitrary: setWrongType, weight: 4 },
+      duplicateRecord,
       exceedCategoryLimit,
+      deriveOccurrenceIds,
     ),
     { maxLength: 4 },
   ),

@@ -14,6 +14,9 @@ import { createStorageModel, type StoredState } from './storageModel';
 /** Near the end of a month, so that moves cross storage partitions. */
 const START_TIME = '2027-01-29T08:00';
 
+/** The second storage call of a commit is its commit point. */
+const ROOT_WRITE_CALL_INDEX = 1;
+
 const INITIAL_DATA = {
   categories: [buildCategory({ id: 'work', name: 'Work' }), buildCategory({ id: 'home' })],
   series: [
@@ -29,7 +32,7 @@ const INITIAL_DATA = {
 };
 
 const storageFault = fc.record({
-  callIndex: fc.nat(5),
+  callIndex: fc.oneof(fc.constant(ROOT_WRITE_CALL_INDEX), fc.nat(5)),
   effect: fc.constantFrom(...FAULT_EFFECTS),
   isCrash: fc.boolean(),
 });

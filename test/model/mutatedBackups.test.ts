@@ -14,6 +14,7 @@ import { getItemKey, listChecklistItems } from '@/lib/tasks/checklist';
 import { listOverdueTasks } from '@/lib/tasks/overdueTasks';
 import { listAllTasks } from '@/lib/tasks/taskIndex';
 import { readCloudBackup, restoreBackup } from '@/store/backup/restoreActions';
+import { setItemDone } from '@/store/taskActions';
 import { buildDeviceLocale, buildTask, TODAY } from '@test/builders';
 import { launchRuntime } from '@test/launchRuntime';
 
@@ -72,6 +73,7 @@ it('refuses a mutated backup without any change, or restores usable data', async
     expect(await restoreBackup(app, result.value)).toMatchObject({ status: 'succeeded' });
     await waitUntilIdle();
     runEveryQuery(getState().data);
+    for (const task of listAllTasks(getState().data.tasks)) setItemDone(app, task, !task.done);
     for (const edit of edits) edit.run(app);
     await waitUntilIdle();
 

@@ -81,11 +81,15 @@ const togglePasscode = defineCommand('togglePasscode', {}, async ({ runtime, mod
   model.recordEdit(getState().data);
 });
 
-const reachMidnight = defineCommand('reachMidnight', {}, ({ runtime }: Session) => {
-  const { clock } = runtime.services;
-  clock.advanceByMs(MS_PER_DAY - (clock.getNow().getTime() % MS_PER_DAY));
-  refreshToday(runtime.app);
-});
+const reachMidnight = defineCommand(
+  'reachMidnight',
+  { dayCount: fc.integer({ min: 1, max: 4 }) },
+  ({ runtime }: Session, { dayCount }) => {
+    const { clock } = runtime.services;
+    clock.advanceByMs(dayCount * MS_PER_DAY - (clock.getNow().getTime() % MS_PER_DAY));
+    refreshToday(runtime.app);
+  },
+);
 
 const resume = defineCommand('resume', { hourCount: fc.nat(60) }, ({ runtime }: Session, values) =>
   resumeAfterMs(runtime.services, values.hourCount * MS_PER_HOUR),
