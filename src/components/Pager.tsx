@@ -42,7 +42,10 @@ export function Pager({ index, minIndex, maxIndex, onChange, renderPage }: Pager
   useAnimatedReaction(
     () => {
       const currentPosition = position.get();
-      return currentPosition === null ? null : Math.min(Math.floor(currentPosition), maxIndex - 1);
+      // An integer exposes no second page. It is also the last frame of a swipe, which this
+      // reaction sees after the animation's callback has run.
+      const isBetweenPages = currentPosition !== null && !Number.isInteger(currentPosition);
+      return isBetweenPages ? Math.floor(currentPosition) : null;
     },
     (exposedIndex, previousIndex) => {
       if (exposedIndex !== null && exposedIndex !== previousIndex)
@@ -88,7 +91,7 @@ export function Pager({ index, minIndex, maxIndex, onChange, renderPage }: Pager
           <Page
             key={pageIndex}
             pageIndex={pageIndex}
-            isCurrent={pageIndex === index}
+            currentIndex={index}
             position={position}
             width={width}
           >
@@ -102,18 +105,21 @@ export function Pager({ index, minIndex, maxIndex, onChange, renderPage }: Pager
 
 interface PageProps {
   pageIndex: number;
-  isCurrent: boolean;
+  currentIndex: number;
   position: SharedValue<number | null>;
   width: SharedValue<number>;
   children: ReactNode;
 }
 
-function Page({ pageIndex, isCurrent, position, width, children }: PageProps) {
+function Page({ pageIndex, currentIndex, position, width, children }: PageProps) {
   const offsetStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (pageIndex - (position.get() ?? pageIndex)) * width.get() }],
+    transform: [{ translateX: (pageIndex - (position.get() ?? currentIndex)) * width.get() }],
   }));
   return (
-    <Animated.View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, offsetStyle]}>
+    <Animated.View
+      aria-hidden={pageIndex !== currentIndex}
+      style={[StyleSheet.absoluteFill, offsetStyle]}
+    >
       {children}
     </Animated.View>
   );
