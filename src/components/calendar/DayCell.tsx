@@ -1,9 +1,12 @@
-import { isEqual } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import type { DaySummary } from '@/lib/calendar/daySummary';
+import type { CategoriesById } from '@/hooks/useCategoriesById';
+import type { Localization } from '@/i18n/localization';
+import { summarizeDay } from '@/lib/calendar/daySummary';
 import { parseIsoDate, type IsoDate } from '@/lib/dates/isoDate';
+import type { Task } from '@/lib/model/types';
 import type { ColorName } from '@/theme/colors';
 import { createStylesHook } from '@/theme/theme';
 
@@ -18,33 +21,52 @@ export const DAY_CELL_HEIGHT = 54;
 /** The height of a cell with a number and one more line. */
 export const COMPACT_DAY_CELL_HEIGHT = 44;
 export const TITLE_CHIP_HEIGHT = 19;
+const MAX_TITLE_COUNT = 3;
 
+/** The grid passes every store value, so that 42 cells do not each subscribe to the store. */
 interface DayCellProps {
   date: IsoDate;
-  /** The date, holiday and open count, for screen readers. */
-  label: string;
-  summary: DaySummary;
-  holidayName: string | undefined;
+  items: readonly Task[];
+  holidayNames: readonly string[] | undefined;
   isToday: boolean;
   isSelected: boolean;
   size: 'compact' | 'regular' | 'large';
+  /** The number of lines that a large cell has for its holiday name and titles. */
+  lineCount: number;
+  categoriesById: CategoriesById;
+  localization: Localization;
   onSelect: (date: IsoDate) => void;
 }
 
-function getNumberColor({ isSelected, isToday, holidayName }: DayCellProps): ColorName {
+function getNumberColor({ isSelected, isToday, holidayNames }: DayCellProps): ColorName {
   if (isSelected) return isToday ? 'onAccent' : 'background';
   if (isToday) return 'accent';
-  return holidayName === undefined ? 'text' : 'danger';
+  return holidayNames === undefined ? 'text' : 'danger';
 }
 
-function DayCellContent(props: DayCellProps) {
-  const { date, label, summary, holidayName, isToday, isSelected, size, onSelect } = props;
-  const { openCount, dotColors, openTitles } = summary;
+function formatAccessibilityLabel(props: DayCellProps, openCount: number): string {
+  const { date, items, holidayNames = [] } = props;
+  const { t, formatDate } = props.localization;
+  const labelParts = [formatDate(date, 'full'), ...holidayNames];
+  if (openCount > 0) labelParts.push(t('calendar.openTaskCount', { count: openCount }));
+  else if (items.length > 0) labelParts.push(t('common.allDone'));
+  return labelParts.join(', ');
+}
+
+export const DayCell = memo(function DayCell(props: DayCellProps) {
+  const { date, items, isToday, isSelected, size, lineCount, categoriesById, onSelect } = props;
+  const holidayName = props.holidayNames?.[0];
+  const titleCount = clamp(
+    holidayName === undefined ? lineCount : lineCount - 1,
+    0,
+    MAX_TITLE_COUNT,
+  );
+  const { openCount, dotColors, openTitles } = summarizeDay(items, categoriesById, titleCount);
   const styles = useStyles();
   return (
     <Touchable
       testID={`day-cell-${date}`}
-      aria-label={label}
+      aria-label={formatAccessibilityLabel(props, openCount)}
       aria-selected={isSelected}
       onPress={() => onSelect(date)}
       style={[styles.cell, size === 'large' && styles.largeCell]}
@@ -98,10 +120,7 @@ function DayCellContent(props: DayCellProps) {
       ))}
     </Touchable>
   );
-}
-
-/** `summary` is rebuilt after every edit, so props are compared by value. */
-export const DayCell = memo(DayCellContent, isEqual);
+});
 
 const useStyles = createStylesHook((colors) => ({
   cell: { flex: 1, alignItems: 'center' },

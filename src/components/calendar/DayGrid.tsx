@@ -1,11 +1,10 @@
-import { clamp, compact, uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { View } from 'react-native';
 
 import { useAppState } from '@/hooks/useApp';
 import { useCategoriesById } from '@/hooks/useCategoriesById';
 import { useHolidays } from '@/hooks/useHolidays';
 import { useLocalization } from '@/hooks/useLocalization';
-import { summarizeDay } from '@/lib/calendar/daySummary';
 import type { GridRow } from '@/lib/calendar/gridLayout';
 import { parseIsoDate, type IsoDate } from '@/lib/dates/isoDate';
 import { listChecklistItems } from '@/lib/tasks/checklist';
@@ -13,7 +12,6 @@ import { createStylesHook } from '@/theme/theme';
 
 import { DAY_CELL_HEIGHT, DayCell, TITLE_CHIP_HEIGHT } from './DayCell';
 
-const MAX_TITLE_COUNT = 3;
 /** The part of a large cell that the number and the dots take. */
 const LARGE_CELL_HEADER_HEIGHT = 48;
 
@@ -27,54 +25,40 @@ interface DayGridProps {
 export function DayGrid({ rows, rowHeight, selectedDate, onSelect }: DayGridProps) {
   const styles = useStyles();
   const today = useAppState((state) => state.today);
+  const data = useAppState((state) => state.data);
+  const localization = useLocalization();
+  const categoriesById = useCategoriesById();
+  const holidays = useHolidays(uniq(compact(rows.flat()).map((date) => parseIsoDate(date).year)));
   const lineCount = Math.floor((rowHeight - LARGE_CELL_HEADER_HEIGHT) / TITLE_CHIP_HEIGHT);
   const smallSize = rowHeight < DAY_CELL_HEIGHT ? 'compact' : 'regular';
   const size = lineCount > 0 ? 'large' : smallSize;
-  const cellRows = useCellContents(rows, lineCount);
 
-  return cellRows.map((cells, rowIndex) => (
+  return rows.map((dates, rowIndex) => (
     <View
       key={rowIndex}
       style={[styles.row, size === 'large' && styles.ruledRow, { height: rowHeight }]}
     >
-      {cells.map((cell, columnIndex) =>
-        cell === null ? (
+      {dates.map((date, columnIndex) =>
+        date === null ? (
           <View key={columnIndex} style={styles.blankCell} />
         ) : (
           <DayCell
             key={columnIndex}
-            {...cell}
-            isToday={cell.date === today}
-            isSelected={cell.date === selectedDate}
+            date={date}
+            items={listChecklistItems(data, date)}
+            holidayNames={holidays[date]}
+            isToday={date === today}
+            isSelected={date === selectedDate}
             size={size}
+            lineCount={lineCount}
+            categoriesById={categoriesById}
+            localization={localization}
             onSelect={onSelect}
           />
         ),
       )}
     </View>
   ));
-}
-
-/** `lineCount` is the number of lines that a cell has for its holiday name and titles. */
-function useCellContents(rows: readonly GridRow[], lineCount: number) {
-  const { t, formatDate } = useLocalization();
-  const data = useAppState((state) => state.data);
-  const categoriesById = useCategoriesById();
-  const holidays = useHolidays(uniq(compact(rows.flat()).map((date) => parseIsoDate(date).year)));
-
-  function describeCell(date: IsoDate) {
-    const holidayNames = holidays[date] ?? [];
-    const titleLineCount = holidayNames.length > 0 ? lineCount - 1 : lineCount;
-    const items = listChecklistItems(data, date);
-    const summary = summarizeDay(items, categoriesById, clamp(titleLineCount, 0, MAX_TITLE_COUNT));
-    const labelParts = [formatDate(date, 'full'), ...holidayNames];
-    if (summary.openCount > 0)
-      labelParts.push(t('calendar.openTaskCount', { count: summary.openCount }));
-    else if (items.length > 0) labelParts.push(t('common.allDone'));
-    return { date, summary, holidayName: holidayNames[0], label: labelParts.join(', ') };
-  }
-
-  return rows.map((row) => row.map((date) => (date === null ? null : describeCell(date))));
 }
 
 const useStyles = createStylesHook((colors) => ({

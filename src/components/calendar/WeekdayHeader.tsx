@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
-import { DAYS_PER_WEEK, getStartOfWeek, listConsecutiveDates } from '@/lib/dates/isoDate';
+import { listWeekDates } from '@/lib/dates/isoDate';
 
 import { Text } from '../Text';
 
@@ -14,7 +14,7 @@ export function WeekdayHeader() {
   const weekStart = useAppState((state) => state.data.settings.weekStart);
   return (
     <View aria-hidden style={styles.row}>
-      {listConsecutiveDates(getStartOfWeek(today, weekStart), DAYS_PER_WEEK).map((date) => (
+      {listWeekDates(today, weekStart).map((date) => (
         <Text
           key={date}
           variant="smallLabel"

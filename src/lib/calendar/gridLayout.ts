@@ -8,6 +8,7 @@ import {
   getStartOfWeek,
   isSupportedDate,
   listConsecutiveDates,
+  listWeekDates,
   type IsoDate,
   type IsoMonth,
 } from '@/lib/dates/isoDate';
@@ -37,6 +38,6 @@ export function listMonthRows(month: IsoMonth, weekStart: WeekStart): GridRow[] 
 }
 
 export function getWeekRow(date: IsoDate, weekStart: WeekStart): GridRow {
-  const dates = listConsecutiveDates(getStartOfWeek(date, weekStart), DAYS_PER_WEEK);
+  const dates = listWeekDates(date, weekStart);
   return dates.map((cellDate) => (isSupportedDate(cellDate) ? cellDate : null));
 }
