@@ -1,4 +1,4 @@
-const NON_ASCII = /[\u0080-\uffff]/;
+const ASCII_TEXT = /^[^\u0080-\uffff]*$/;
 
 /**
  * No-break and ideographic spaces, Latin ligatures, and full-width and half-width forms. NFKC is
@@ -32,7 +32,7 @@ const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`
 
 /** Folds case, accents and character width. Apply it to both the query and the searched text. */
 export function normalizeSearchText(text: string): string {
-  if (!NON_ASCII.test(text)) return text.toLowerCase();
+  if (ASCII_TEXT.test(text)) return text.toLowerCase();
   return text
     .replace(COMPATIBILITY_FORMS, (forms) => forms.normalize('NFKC'))
     .toLowerCase()

@@ -1,5 +1,3 @@
-import { sortBy } from 'es-toolkit';
-
 import { memoizeByReference } from '@/lib/memoizeByReference';
 import type { MonthPartition, Series, TaskContent, TaskIndex } from '@/lib/model/types';
 
@@ -10,14 +8,11 @@ export function toSearchText({ title, note }: Pick<TaskContent, 'title' | 'note'
   return normalizeSearchText(note === '' ? title : `${title}\n${note}`);
 }
 
-/** Lists the days in ascending order. `searchTexts` is parallel to `tasks`. */
-export const listIndexedDays = memoizeByReference((partition: MonthPartition) => {
-  const days = Object.entries(partition).map(([date, tasks]) => ({
-    date,
-    tasks,
-    searchTexts: tasks.map(toSearchText),
-  }));
-  return sortBy(days, ['date']);
+/** Lists the tasks by descending date, then in checklist order. `searchTexts` is parallel to `tasks`. */
+export const getPartitionIndex = memoizeByReference((partition: MonthPartition) => {
+  const dates = Object.keys(partition).sort().reverse();
+  const tasks = dates.flatMap((date) => partition[date] ?? []);
+  return { tasks, searchTexts: tasks.map(toSearchText) };
 });
 
 export const getSeriesSearchText = memoizeByReference((series: Series) => toSearchText(series));
@@ -25,7 +20,7 @@ export const getSeriesSearchText = memoizeByReference((series: Series) => toSear
 /** Fills the cache ahead of the first query. Yields after each partition. */
 export function* buildSearchIndex(tasks: TaskIndex): Generator<void, void> {
   for (const partition of Object.values(tasks)) {
-    listIndexedDays(partition);
+    getPartitionIndex(partition);
     yield;
   }
 }

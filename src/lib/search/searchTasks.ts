@@ -1,47 +1,21 @@
-import { compact, groupBy, keyBy, partition, sortBy, union } from 'es-toolkit';
+import { compact, groupBy, keyBy, takeWhile, union } from 'es-toolkit';
 
 import { getMonth, type IsoDate } from '@/lib/dates/isoDate';
-import type { MonthPartition, Task } from '@/lib/model/types';
+import type { Task } from '@/lib/model/types';
 import type { ChecklistData } from '@/lib/tasks/checklist';
 
-import { listIndexedDays } from './searchIndex';
+import { getPartitionIndex } from './searchIndex';
 import { containsAllTerms, type SearchTerms } from './searchTerms';
 import { findMatchingOccurrence, matchesEditedText } from './seriesSearch';
 
-export interface SearchResultGroup {
-  date: IsoDate;
-  items: Task[];
-}
-
-function searchPartition(
-  monthPartition: MonthPartition,
-  terms: SearchTerms,
-  shouldListOccurrence: (occurrence: Task, seriesId: string) => boolean,
-): SearchResultGroup[] {
-  const groups: SearchResultGroup[] = [];
-  for (const { date, tasks, searchTexts } of listIndexedDays(monthPartition)) {
-    const items = tasks.filter(
-      (task, index) =>
-        containsAllTerms(searchTexts[index] ?? '', terms) &&
-        (task.seriesId === null || shouldListOccurrence(task, task.seriesId)),
-    );
-    if (items.length > 0) groups.push({ date, items });
-  }
-  return groups;
-}
-
-/** Puts each of `seriesItems` first in the group of its date, and keeps the groups in order. */
-function mergeSeriesItems(groups: SearchResultGroup[], seriesItems: Task[]): SearchResultGroup[] {
-  if (seriesItems.length === 0) return groups;
-  const allItems = seriesItems.concat(groups.flatMap((group) => group.items));
-  const itemsByDate = groupBy(allItems, (item) => item.date);
-  const mergedGroups = Object.entries(itemsByDate).map(([date, items]) => ({ date, items }));
-  return sortBy(mergedGroups, ['date']);
+function compareDates(first: Task, second: Task): number {
+  if (first.date === second.date) return 0;
+  return first.date < second.date ? -1 : 1;
 }
 
 /**
- * Finds the items whose title and note contain every term. Groups from `today` on come first, in
- * ascending order, then past groups in descending order.
+ * Finds the items whose title and note contain every term. Dates from `today` on come first, in
+ * ascending order, then past dates in descending order. Series come first within a date.
  *
  * Yields after each month, so that the caller can pause or cancel the search.
  */
@@ -49,7 +23,7 @@ export function* searchTasks(
   data: ChecklistData,
   terms: SearchTerms,
   today: IsoDate,
-): Generator<void, SearchResultGroup[]> {
+): Generator<void, Task[]> {
   if (terms.length === 0) return [];
 
   const seriesItems = compact(
@@ -60,13 +34,25 @@ export function* searchTasks(
   const shouldListOccurrence = (occurrence: Task, seriesId: string) =>
     matchesEditedText(occurrence, seriesById[seriesId], terms) && !seriesItems.includes(occurrence);
 
-  const groups: SearchResultGroup[] = [];
-  for (const month of union(Object.keys(data.tasks), Object.keys(seriesItemsByMonth)).sort()) {
-    const storedGroups = searchPartition(data.tasks[month] ?? {}, terms, shouldListOccurrence);
-    groups.push(...mergeSeriesItems(storedGroups, seriesItemsByMonth[month] ?? []));
+  const months = union(Object.keys(data.tasks), Object.keys(seriesItemsByMonth)).sort().reverse();
+  const monthMatches: Task[][] = [];
+  for (const month of months) {
+    const { tasks, searchTexts } = getPartitionIndex(data.tasks[month] ?? {});
+    const storedMatches = tasks.filter(
+      (task, index) =>
+        containsAllTerms(searchTexts[index] ?? '', terms) &&
+        (task.seriesId === null || shouldListOccurrence(task, task.seriesId)),
+    );
+    const seriesMatches = seriesItemsByMonth[month];
+    monthMatches.push(
+      seriesMatches
+        ? seriesMatches.concat(storedMatches).sort((first, second) => compareDates(second, first))
+        : storedMatches,
+    );
     yield;
   }
 
-  const [upcomingGroups, pastGroups] = partition(groups, (group) => group.date >= today);
-  return upcomingGroups.concat(pastGroups.reverse());
+  const matches = ([] as Task[]).concat(...monthMatches);
+  const upcomingMatches = takeWhile(matches, (item) => item.date >= today);
+  return upcomingMatches.sort(compareDates).concat(matches.slice(upcomingMatches.length));
 }

@@ -1,9 +1,9 @@
-import { sumBy } from 'es-toolkit';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppState } from '@/hooks/useApp';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -14,11 +14,13 @@ import { SPACING } from '@/theme/metrics';
 import { SearchResultRow } from './SearchResultRow';
 import type { SearchResults } from './useSearchResults';
 
-export function SearchResultList({ query, terms, groups }: SearchResults) {
+export function SearchResultList({ query, terms, items }: SearchResults) {
   const { t } = useLocalization();
   const contentPadding = useContentPadding();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const resultCount = sumBy(groups, (group) => group.items.length);
+  const countText = items.length > 0 ? t('search.resultCount', { count: items.length }) : null;
+
+  useAnnouncement(countText);
 
   const emptyState =
     terms.length === 0
@@ -29,24 +31,28 @@ export function SearchResultList({ query, terms, groups }: SearchResults) {
         };
 
   return (
-    <SectionList
+    <FlatList
       testID={`search-results-${query}`}
-      sections={groups.map(({ date, items }) => ({ key: date, data: items }))}
+      data={items}
       keyExtractor={getItemKey}
-      renderSectionHeader={({ section }) => <DateHeading date={section.key} />}
-      renderItem={({ item }) => <SearchResultRow item={item} terms={terms} />}
+      renderItem={({ item, index }) => (
+        <>
+          {item.date !== items[index - 1]?.date && <DateHeading date={item.date} />}
+          <SearchResultRow item={item} terms={terms} />
+        </>
+      )}
       ListHeaderComponent={
-        resultCount > 0 ? (
-          <Text aria-live="polite" variant="caption" color="secondaryText">
-            {t('search.resultCount', { count: resultCount })}
+        countText === null ? null : (
+          <Text variant="caption" color="secondaryText">
+            {countText}
           </Text>
-        ) : null
+        )
       }
       ListEmptyComponent={<EmptyState icon="search" {...emptyState} />}
       ListFooterComponent={<View style={{ height: keyboardHeight }} />}
-      initialNumToRender={16}
-      windowSize={7}
-      stickySectionHeadersEnabled={false}
+      // A keystroke cannot interrupt the render of a later batch, so batches are small.
+      maxToRenderPerBatch={5}
+      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentPadding}
