@@ -20,7 +20,10 @@ export const previewOptions = {
     taskCount: readNumber('taskCount', 50_000),
     seriesCount: readNumber('seriesCount', 100),
     categoryCount: readNumber('categoryCount', 20),
+    todayTaskCount: readNumber('todayTaskCount', 0),
+    overdueTaskCount: readNumber('overdueTaskCount', 0),
   },
+  now: query.get('now'),
   device: readChoice('device', ['iphone', 'ipad', 'androidPhone', 'androidTablet']) ?? 'iphone',
   notificationPermission:
     readChoice('notificationPermission', ['granted', 'denied', 'undetermined']) ?? 'granted',

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { FileTransfer, PickedFile } from '@/services/fileTransfer';
 
 function pickFile(): Promise<PickedFile | null> {
@@ -24,5 +26,5 @@ function saveFile(fileName: string, text: string): Promise<void> {
 
 /** Picks with a file input, and saves as a download. */
 export function createDevFileTransfer(): FileTransfer {
-  return { pickFile, saveFile };
+  return { pickFile, saveFile, deleteCachedCopies: noop };
 }

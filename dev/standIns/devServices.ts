@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 
 import type { Authenticator } from '@/services/authenticator';
+import { isAppleDevice } from '@/services/device';
 import type { Services } from '@/services/services';
 import { createFakeWidgetPublisher } from '@test/fakes/fakeWidgetPublisher';
 
@@ -15,6 +16,7 @@ import {
   createDevKeyValueStore,
   createDevSecureStorage,
   createLocalStorageMap,
+  createOffHeapMap,
 } from './devStorage';
 import { DevTimePicker } from './DevTimePicker';
 
@@ -35,17 +37,18 @@ function FailingComponent(): never {
 
 export function createDevServices() {
   const { scenario, device, backup, notificationPermission, screenLock } = previewOptions;
-  const clock = { getNow: () => new Date() };
+  const clock = { getNow: () => new Date(previewOptions.now ?? Date.now()) };
   // The large scenario exceeds the quota of localStorage.
   const createMap = (prefix: string) =>
-    scenario === 'large' ? new Map<string, string>() : createLocalStorageMap(prefix);
+    scenario === 'large' ? createOffHeapMap() : createLocalStorageMap(prefix);
   const gdrive = createDevBackupStore('gdrive', backup);
-  const isApple = device === 'iphone' || device === 'ipad';
 
   return {
     appSwitcherPrivacy: { setPreviewHidden: () => Promise.resolve() },
     authenticator: createDevAuthenticator(screenLock),
-    backupStores: isApple ? { icloud: createDevBackupStore('icloud', backup), gdrive } : { gdrive },
+    backupStores: isAppleDevice(device)
+      ? { icloud: createDevBackupStore('icloud', backup), gdrive }
+      : { gdrive },
     clock,
     cryptography: {
       createUuid: randomUUID,

@@ -21,6 +21,17 @@ export function createLocalStorageMap(prefix: string): StringMap {
   };
 }
 
+/** Like a phone's storage, holds values as UTF-8 outside the JavaScript heap. */
+export function createOffHeapMap(): StringMap {
+  const bytesByKey = new Map<string, Uint8Array>();
+  return {
+    keys: () => bytesByKey.keys(),
+    get: (key) => (bytesByKey.has(key) ? new TextDecoder().decode(bytesByKey.get(key)) : null),
+    set: (key, value) => bytesByKey.set(key, new TextEncoder().encode(value)),
+    delete: (key) => bytesByKey.delete(key),
+  };
+}
+
 /** Turns an exception, such as an exceeded quota, into a rejection. */
 function runAsync<Result>(operation: () => Result): Promise<Result> {
   return Promise.resolve().then(operation);
