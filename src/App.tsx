@@ -10,7 +10,7 @@ import { getRuntime } from '@/runtime';
 import { UnexpectedErrorScreen } from '@/screens/errors/UnexpectedErrorScreen';
 import { LockGate } from '@/screens/lock/LockGate';
 import type { Services } from '@/services/services';
-import { saveData } from '@/store/loadActions';
+import { saveData } from '@/store/persistenceActions';
 
 export function App({ services }: { services: Services }) {
   const { app } = getRuntime(services);

@@ -1,7 +1,7 @@
 import { memoizeByReference } from '@/lib/memoizeByReference';
 import type { Services } from '@/services/services';
 import { createAppContext, type AppContext } from '@/store/appContext';
-import { loadData } from '@/store/loadActions';
+import { loadData } from '@/store/persistenceActions';
 import { loadPasscode } from '@/store/lock/passcodeActions';
 import { startAutoBackupSubscriber } from '@/subscribers/autoBackupSubscriber';
 import { startBadgeSubscriber } from '@/subscribers/badgeSubscriber';

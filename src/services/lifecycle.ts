@@ -6,7 +6,7 @@ export type Unsubscribe = () => void;
 export interface Lifecycle {
   getStatus(): LifecycleStatus;
   subscribeToStatus(listener: (status: LifecycleStatus) => void): Unsubscribe;
-  /** Reports the URL that launched the app, if any, and every later one. */
+  /** Reports each URL that opens the app after its first screen has mounted. */
   subscribeToUrls(listener: (url: string) => void): Unsubscribe;
   hideSplashScreen(): void;
   /** Restarts the JavaScript runtime. */

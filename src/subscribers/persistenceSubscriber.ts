@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 
 import type { AppContext } from '@/store/appContext';
 import type { AppState } from '@/store/appState';
-import { loadData, saveData } from '@/store/loadActions';
+import { loadData, saveData } from '@/store/persistenceActions';
 
 import { startSubscriber, type Subscriber } from './subscriber';
 

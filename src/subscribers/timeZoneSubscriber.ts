@@ -4,7 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { removeReloadDate, writeReloadDate } from '@/storage/reloadDate';
 import type { AppContext } from '@/store/appContext';
 import type { AppState } from '@/store/appState';
-import { saveData } from '@/store/loadActions';
+import { saveData } from '@/store/persistenceActions';
 
 import { startSubscriber, type Subscriber } from './subscriber';
 

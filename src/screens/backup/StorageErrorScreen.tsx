@@ -10,7 +10,7 @@ import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { useApp } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
 import { showToast } from '@/store/dataActions';
-import { loadData } from '@/store/loadActions';
+import { loadData } from '@/store/persistenceActions';
 import { selectLocalization } from '@/store/selectors';
 import { MAX_CONTENT_WIDTH } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/theme';

@@ -8,7 +8,7 @@ import { TextButton } from '@/components/TextButton';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useApp, useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
-import { saveData } from '@/store/loadActions';
+import { saveData } from '@/store/persistenceActions';
 import { SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/theme';
 

@@ -1,7 +1,7 @@
 import { addDays } from '@/lib/dates/isoDate';
 import { listAllTasks } from '@/lib/tasks/taskIndex';
 import { updateSettings } from '@/store/dataActions';
-import { loadData } from '@/store/loadActions';
+import { loadData } from '@/store/persistenceActions';
 import { buildCategory, buildData, buildDDay, buildSeries, buildTask } from '@test/builders';
 import { listCrashFaults } from '@test/fakes/fakeKeyValueStore';
 import { createFakeServices } from '@test/fakes/fakeServices';

@@ -3,7 +3,7 @@ import type { DataStorage } from '@/storage/dataStorage';
 
 import type { AppContext } from '../appContext';
 import type { AppState } from '../appState';
-import { saveData } from '../loadActions';
+import { saveData } from '../persistenceActions';
 import { getCommittedState } from './backupState';
 
 /**

@@ -3,7 +3,7 @@ import type { Task } from '@/lib/model/types';
 import { applyTaskChanges, listAllTasks } from '@/lib/tasks/taskIndex';
 import type { AppContext } from '@/store/appContext';
 import { updateData } from '@/store/dataActions';
-import { saveData } from '@/store/loadActions';
+import { saveData } from '@/store/persistenceActions';
 import { buildTask } from '@test/builders';
 import { listCrashFaults } from '@test/fakes/fakeKeyValueStore';
 import type { FakeServices } from '@test/fakes/fakeServices';
