@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-export interface Command<Target> {
+interface Command<Target> {
   run: (target: Target) => unknown;
   /** Printed in a counterexample. */
   toString: () => string;

@@ -6,7 +6,7 @@ import { applyTaskChanges } from '@/lib/tasks/taskIndex';
 
 import { diffTaskIndexes } from './diffTaskIndexes';
 import { revertCategories } from './revertCategories';
-import { indexById, mapVersions, revertList, revertRecord, type Versions } from './revertRecords';
+import { mapVersions, revertList, revertRecord, type Versions } from './revertRecords';
 
 /**
  * Reverts the change from `before` to `after` in `current`, and keeps every edit made since. The
