@@ -74,6 +74,7 @@ for (const language of LANGUAGES) {
       await captureScreen(page, 'custom-repeat');
       await getButton(page, t('common.done')).click();
       await getButton(page, t('common.close')).click();
+      await captureScreen(page, 'discard-changes');
       await getButton(page, t('common.discard.confirm')).click();
 
       await getButton(page, t('calendar.settings')).click();

@@ -641,7 +641,7 @@ export const es: Catalogue<'es'> = {
       iosHomeScreen: {
         title: 'Añadir a la pantalla de inicio',
         step1: 'Mantén pulsada una zona vacía de la pantalla de inicio.',
-        step2: 'Toca Editar y luego Añadir widget. En versiones anteriores, toca +.',
+        step2: 'Toca Editar y luego Añadir widget. En versiones anteriores, toca\u00A0+.',
         step3: 'Busca Jotday, elige un tamaño y toca Añadir widget.',
       },
       iosLockScreen: {

@@ -594,7 +594,7 @@ export const id: Catalogue<'id'> = {
       iosHomeScreen: {
         title: 'Tambahkan ke Layar Utama',
         step1: 'Sentuh dan tahan area kosong di Layar Utama.',
-        step2: 'Ketuk Edit, lalu Tambah Widget. Di versi lama, ketuk +.',
+        step2: 'Ketuk Edit, lalu Tambah Widget. Di versi lama, ketuk\u00A0+.',
         step3: 'Cari Jotday, pilih ukuran, lalu ketuk Tambah Widget.',
       },
       iosLockScreen: {

@@ -303,8 +303,8 @@ export const ru: Catalogue<'ru'> = {
     emptyAction: 'Добавить счётчик',
     newCounter: 'Новый счётчик',
     editCounter: 'Изменить счётчик',
-    since: 'С {{date}}',
-    starts: 'Начало: {{date}}',
+    since: 'Старт: {{date}}',
+    starts: 'Старт: {{date}}',
     dayCount_one: '{{count}} день',
     dayCount_few: '{{count}} дня',
     dayCount_many: '{{count}} дней',
@@ -674,7 +674,7 @@ export const ru: Catalogue<'ru'> = {
       iosHomeScreen: {
         title: 'Добавить на экран «Домой»',
         step1: 'Нажмите и удерживайте пустую область экрана «Домой».',
-        step2: 'Нажмите «Изменить», затем «Добавить виджет». В старых версиях нажмите +.',
+        step2: 'Нажмите «Изменить», затем «Добавить виджет». В старых версиях нажмите\u00A0+.',
         step3: 'Найдите Jotday, выберите размер и нажмите «Добавить виджет».',
       },
       iosLockScreen: {
