@@ -1,7 +1,9 @@
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
+  useSharedValue,
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
@@ -14,6 +16,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const DIAMETER = 24;
+const HIDDEN_SCALE = 0.4;
 const SPRING = { damping: 16, stiffness: 420, mass: 0.7 };
 const FADE = { duration: 120, reduceMotion: ReduceMotion.Never };
 
@@ -27,10 +30,16 @@ interface CheckboxProps {
 
 export function Checkbox({ label, isChecked, color, onToggle }: CheckboxProps) {
   const { marker } = getCategoryColors(color, useTheme().scheme);
-  const fillStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isChecked ? 1 : 0, FADE),
-    transform: [{ scale: withSpring(isChecked ? 1 : 0.4, SPRING) }],
-  }));
+  const [wasInitiallyChecked] = useState(isChecked);
+  // An animated style in every row made selecting a day 1.5 times as slow, so it mounts on demand.
+  const [hasChanged, setHasChanged] = useState(false);
+  if (!hasChanged && isChecked !== wasInitiallyChecked) setHasChanged(true);
+
+  const fill = (
+    <View style={[styles.circle, { backgroundColor: marker }]}>
+      <Icon name="checkmark-sharp" size={16} color="onAccent" />
+    </View>
+  );
   return (
     <Touchable
       role="checkbox"
@@ -40,11 +49,30 @@ export function Checkbox({ label, isChecked, color, onToggle }: CheckboxProps) {
       style={styles.target}
     >
       <View style={[styles.circle, styles.ring, { borderColor: marker }]} />
-      <Animated.View style={[styles.circle, { backgroundColor: marker }, fillStyle]}>
-        <Icon name="checkmark-sharp" size={16} color="onAccent" />
-      </Animated.View>
+      {hasChanged ? (
+        <FillTransition isVisible={isChecked}>{fill}</FillTransition>
+      ) : (
+        isChecked && fill
+      )}
     </Touchable>
   );
+}
+
+/** Mounts in the state opposite to `isVisible`, so that its first change is animated too. */
+function FillTransition({ isVisible, children }: { isVisible: boolean; children: ReactNode }) {
+  const opacity = useSharedValue(isVisible ? 0 : 1);
+  const scale = useSharedValue(isVisible ? HIDDEN_SCALE : 1);
+  const style = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    transform: [{ scale: scale.get() }],
+  }));
+
+  useEffect(() => {
+    opacity.set(withTiming(isVisible ? 1 : 0, FADE));
+    scale.set(withSpring(isVisible ? 1 : HIDDEN_SCALE, SPRING));
+  }, [isVisible, opacity, scale]);
+
+  return <Animated.View style={[styles.circle, style]}>{children}</Animated.View>;
 }
 
 const styles = StyleSheet.create({

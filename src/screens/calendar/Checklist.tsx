@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -15,6 +14,7 @@ import { DeleteScopeSheet } from '../task/DeleteScopeSheet';
 import { useCalendarLayout } from './calendarLayout';
 import { ChecklistRow } from './ChecklistRow';
 import { DayLabels } from './DayLabels';
+import type { SwipeableCardRef } from './SwipeableCard';
 
 interface ChecklistProps {
   date: IsoDate;
@@ -27,11 +27,12 @@ export function Checklist({ date, items, onReorder }: ChecklistProps) {
   const { t } = useLocalization();
   const { isShort, toolbarClearance } = useCalendarLayout();
   const [occurrenceToDelete, setOccurrenceToDelete] = useState<Task | null>(null);
-  const openRowRef = useRef<SwipeableMethods | null>(null);
+  const openCard = useRef<SwipeableCardRef | null>(null);
 
-  function setOpenRow(row: SwipeableMethods | null) {
-    if (openRowRef.current !== row) openRowRef.current?.close();
-    openRowRef.current = row;
+  function setOpenCard(cardRef: SwipeableCardRef | null) {
+    const previousCardRef = openCard.current;
+    if (previousCardRef !== cardRef) previousCardRef?.current?.closeCard();
+    openCard.current = cardRef;
   }
 
   function requestDelete(item: Task) {
@@ -48,7 +49,7 @@ export function Checklist({ date, items, onReorder }: ChecklistProps) {
         renderItem={({ item }) => (
           <ChecklistRow
             item={item}
-            onSwipeStart={setOpenRow}
+            onSwipeStart={setOpenCard}
             onDelete={requestDelete}
             onReorder={onReorder}
           />
@@ -65,7 +66,7 @@ export function Checklist({ date, items, onReorder }: ChecklistProps) {
         // On Android, clipping makes rows vanish during the layout animation.
         removeClippedSubviews={false}
         windowSize={7}
-        onScrollBeginDrag={() => setOpenRow(null)}
+        onScrollBeginDrag={() => setOpenCard(null)}
         contentContainerStyle={{ paddingBottom: toolbarClearance }}
       />
       <DeleteScopeSheet item={occurrenceToDelete} onClose={() => setOccurrenceToDelete(null)} />

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { memo, useRef, useState } from 'react';
 import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated from 'react-native-reanimated';
 
 import { listRowIndicators, RowDetails } from '@/components/RowDetails';
@@ -11,17 +10,15 @@ import { useCategoriesById } from '@/hooks/useCategoriesById';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { Task } from '@/lib/model/types';
 import { getItemKey } from '@/lib/tasks/checklist';
-import { ROW_GAP, SPACING } from '@/theme/metrics';
+import { ROW_GAP } from '@/theme/metrics';
 import { FADE_IN, FADE_OUT } from '@/theme/motion';
 
+import { SwipeableCard, type SwipeableCardRef } from './SwipeableCard';
 import { SwipeActions, useSwipeActions } from './SwipeActions';
-
-/** A drag of this length opens the row. */
-const OPEN_THRESHOLD = 48;
 
 interface ChecklistRowProps {
   item: Task;
-  onSwipeStart: (row: SwipeableMethods | null) => void;
+  onSwipeStart: (cardRef: SwipeableCardRef) => void;
   onDelete: (item: Task) => void;
   onReorder: () => void;
 }
@@ -36,8 +33,8 @@ export const ChecklistRow = memo(function ChecklistRow({
   const navigation = useNavigation();
   const category = useCategoriesById().get(item.categoryId);
   const actions = useSwipeActions(item, onDelete);
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  // The buttons mount only while the row is swiped, which keeps rows cheap to render.
+  const cardRef: SwipeableCardRef = useRef(null);
+  // Only a swiped row has buttons and an exit animation, which keeps the others cheap to mount.
   const [isSwiped, setIsSwiped] = useState(false);
 
   const timeText = item.time && formatTime(item.time);
@@ -51,7 +48,7 @@ export const ChecklistRow = memo(function ChecklistRow({
 
   function handleSwipeStart() {
     setIsSwiped(true);
-    onSwipeStart(swipeableRef.current);
+    onSwipeStart(cardRef);
   }
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
@@ -60,17 +57,15 @@ export const ChecklistRow = memo(function ChecklistRow({
   }
 
   return (
-    <Animated.View entering={FADE_IN} exiting={FADE_OUT} style={styles.row}>
-      <Swipeable
-        ref={swipeableRef}
-        overshootRight={false}
-        rightThreshold={OPEN_THRESHOLD}
-        childrenContainerStyle={styles.cardInset}
-        onSwipeableOpenStartDrag={handleSwipeStart}
-        onSwipeableClose={() => setIsSwiped(false)}
-        renderRightActions={(_progress, _translation, row) => (
-          <SwipeActions actions={isSwiped ? actions : []} onAnyPress={row.close} />
-        )}
+    <Animated.View entering={FADE_IN} exiting={isSwiped ? FADE_OUT : undefined} style={styles.row}>
+      {isSwiped && (
+        <SwipeActions actions={actions} onAnyPress={() => cardRef.current?.closeCard()} />
+      )}
+      <SwipeableCard
+        ref={cardRef}
+        isSwiped={isSwiped}
+        onSwipeStart={handleSwipeStart}
+        onClosed={() => setIsSwiped(false)}
       >
         <TaskRow
           item={item}
@@ -89,12 +84,9 @@ export const ChecklistRow = memo(function ChecklistRow({
             onLongPress: onReorder,
           }}
         />
-      </Swipeable>
+      </SwipeableCard>
     </Animated.View>
   );
 });
 
-const styles = StyleSheet.create({
-  row: { marginBottom: ROW_GAP },
-  cardInset: { paddingHorizontal: SPACING.lg },
-});
+const styles = StyleSheet.create({ row: { marginBottom: ROW_GAP } });

@@ -14,7 +14,7 @@ import { useTheme } from '@/theme/theme';
 
 const BUTTON_WIDTH = 74;
 /** The card's own inset already separates it from the first button, by more than `ROW_GAP`. */
-const PANEL_WIDTH = 3 * (BUTTON_WIDTH + ROW_GAP);
+export const SWIPE_PANEL_WIDTH = 3 * (BUTTON_WIDTH + ROW_GAP);
 
 const APPEARANCES = {
   today: { icon: 'today-outline', background: 'accent', foreground: 'onAccent' },
@@ -98,7 +98,11 @@ export function SwipeActions({ actions, onAnyPress }: SwipeActionsProps) {
 
 const styles = StyleSheet.create({
   panel: {
-    width: PANEL_WIDTH,
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: SWIPE_PANEL_WIDTH,
     flexDirection: 'row',
     justifyContent: 'flex-end',
     gap: ROW_GAP,
