@@ -79,12 +79,15 @@ test('swiping a second row closes the first', async ({ page }) => {
   await expect(getButton(page, 'Delete')).toHaveCount(1);
 });
 
-test('the checklist is to the right of the grid on a tablet in landscape', async ({ page }) => {
-  await page.setViewportSize({ width: 1194, height: 834 });
+test('rotating a tablet to landscape puts the checklist right of the grid', async ({ page }) => {
+  await page.setViewportSize({ width: 834, height: 1194 });
   await openPreview(page);
 
-  const gridBox = await page.getByTestId('month-grid').boundingBox();
-  const checklistBox = await page.getByTestId('checklist').boundingBox();
+  await page.setViewportSize({ width: 1194, height: 834 });
 
-  expect(checklistBox.x).toBeGreaterThanOrEqual(gridBox.x + gridBox.width);
+  await expect(async () => {
+    const gridBox = await page.getByTestId('month-grid').boundingBox();
+    const checklistBox = await page.getByTestId('checklist').boundingBox();
+    expect(checklistBox.x).toBeGreaterThanOrEqual(gridBox.x + gridBox.width);
+  }).toPass({ timeout: 15_000 });
 });

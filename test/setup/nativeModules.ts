@@ -4,10 +4,7 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
-jest.mock('react-native-safe-area-context', () => {
-  const { useWindowDimensions } = jest.requireActual('react-native');
-  return {
-    ...jest.requireActual('react-native-safe-area-context/jest/mock').default,
-    useSafeAreaFrame: useWindowDimensions,
-  };
-});
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
 
@@ -21,7 +22,7 @@ function useKeyboardHeight(): number {
 
 /** Keeps a sheet between the status bar and the keyboard, and centers it on a tablet. */
 export function useSheetBounds() {
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   return {

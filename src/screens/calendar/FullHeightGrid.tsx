@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WEEKDAY_HEADER_HEIGHT } from '@/components/calendar/WeekdayHeader';
 import { HEADER_HEIGHT, SPACING } from '@/theme/metrics';
@@ -11,7 +11,7 @@ import { useCalendarLayout } from './calendarLayout';
 export function FullHeightGrid() {
   const { toolbarClearance } = useCalendarLayout();
   const gridTop = useSafeAreaInsets().top + SPACING.sm + HEADER_HEIGHT + WEEKDAY_HEADER_HEIGHT;
-  const height = useSafeAreaFrame().height - gridTop - toolbarClearance;
+  const height = useWindowDimensions().height - gridTop - toolbarClearance;
   return (
     <View testID="month-grid" style={{ height }}>
       <CalendarGrid unit="month" getRowHeight={(rowCount) => height / rowCount} />

@@ -1,4 +1,5 @@
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COMPACT_DAY_CELL_HEIGHT, DAY_CELL_HEIGHT } from '@/components/calendar/DayCell';
 import { SPACING } from '@/theme/metrics';
@@ -22,7 +23,7 @@ export interface CalendarLayout {
 }
 
 export function useCalendarLayout(): CalendarLayout {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const toolbarBottom = Math.max(useSafeAreaInsets().bottom + SPACING.xs, SPACING.md);
   const isShort = height < MIN_REGULAR_HEIGHT;
   const phoneRowHeight = isShort ? COMPACT_DAY_CELL_HEIGHT : DAY_CELL_HEIGHT;

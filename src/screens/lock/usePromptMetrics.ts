@@ -1,4 +1,5 @@
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const REGULAR_METRICS = {
   logoSize: 64,
@@ -22,7 +23,7 @@ const COMPACT_METRICS: typeof REGULAR_METRICS = {
 const MIN_REGULAR_HEIGHT = 645;
 
 export function usePromptMetrics() {
-  const { height } = useSafeAreaFrame();
+  const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   return height - top - bottom >= MIN_REGULAR_HEIGHT ? REGULAR_METRICS : COMPACT_METRICS;
 }
