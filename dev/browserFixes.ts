@@ -5,6 +5,10 @@ import { TextInput } from 'react-native';
 /** A mouse movement longer than this, in pixels, is a drag and not a click. */
 const MAX_CLICK_DISTANCE = 8;
 
+function findClosest({ target }: Event, selector: string): Element | null {
+  return target instanceof Element ? target.closest(selector) : null;
+}
+
 // The bottom sheet's text input needs these two methods, which react-native-web lacks.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 Object.assign(HTMLElement.prototype, {
@@ -42,10 +46,20 @@ addEventListener(
   true,
 );
 
-// As on a phone, pressing a control leaves the focus in the text field.
+// Screens change without a transition, so a double click would press a control on the next screen.
+let clickedButton: Element | null = null;
+addEventListener(
+  'click',
+  (event) => {
+    const button = findClosest(event, 'button');
+    if (event.detail > 1 && button !== clickedButton) event.stopPropagation();
+    else clickedButton = button;
+  },
+  true,
+);
+
+// As on a phone, pressing a control or a sheet leaves the focus in the text field.
 addEventListener('mousedown', (event) => {
-  const isControl =
-    event.target instanceof Element &&
-    event.target.closest('button, [role=checkbox], [role=radio]');
-  if (isControl) event.preventDefault();
+  const keepsFocus = findClosest(event, 'button, [role=checkbox], [role=radio], [role=dialog]');
+  if (keepsFocus && !findClosest(event, 'input, textarea')) event.preventDefault();
 });

@@ -11,6 +11,7 @@ import { FADE_IN } from '@/theme/motion';
 import { createStylesHook } from '@/theme/theme';
 
 import { DragIndicator } from '../DragIndicator';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SetOpenSheetCountContext } from './SheetHost';
 import { useSheetBounds } from './useSheetBounds';
@@ -114,6 +115,7 @@ export function SheetPanel({
           <View style={[styles.content, { height, maxHeight, paddingBottom }]}>{children}</View>
         </BottomSheetView>
       </BottomSheet>
+      <DoubleTapGuard />
     </Animated.View>
   );
 }
