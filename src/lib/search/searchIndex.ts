@@ -8,11 +8,18 @@ export function toSearchText({ title, note }: Pick<TaskContent, 'title' | 'note'
   return normalizeSearchText(note === '' ? title : `${title}\n${note}`);
 }
 
-/** Lists the tasks by descending date, then in checklist order. `searchTexts` is parallel to `tasks`. */
+/**
+ * Lists the tasks by descending date, then in checklist order. The other two arrays are parallel to
+ * `tasks`, because reading each task object adds half to the time of a broad search.
+ */
 export const getPartitionIndex = memoizeByReference((partition: MonthPartition) => {
   const dates = Object.keys(partition).sort().reverse();
   const tasks = dates.flatMap((date) => partition[date] ?? []);
-  return { tasks, searchTexts: tasks.map(toSearchText) };
+  return {
+    tasks,
+    searchTexts: tasks.map(toSearchText),
+    seriesIds: tasks.map((task) => task.seriesId),
+  };
 });
 
 export const getSeriesSearchText = memoizeByReference((series: Series) => toSearchText(series));

@@ -1,7 +1,7 @@
-import { compact, groupBy, keyBy, takeWhile, union } from 'es-toolkit';
+import { compact, groupBy, partition, union } from 'es-toolkit';
 
 import { getMonth, type IsoDate } from '@/lib/dates/isoDate';
-import type { Task } from '@/lib/model/types';
+import type { MonthPartition, Series, Task } from '@/lib/model/types';
 import type { ChecklistData } from '@/lib/tasks/checklist';
 
 import { getPartitionIndex } from './searchIndex';
@@ -11,6 +11,24 @@ import { findMatchingOccurrence, matchesEditedText } from './seriesSearch';
 function compareDates(first: Task, second: Task): number {
   if (first.date === second.date) return 0;
   return first.date < second.date ? -1 : 1;
+}
+
+function searchPartition(
+  monthPartition: MonthPartition,
+  terms: SearchTerms,
+  shouldListOccurrence: (occurrence: Task) => boolean,
+): Task[] {
+  const { tasks, searchTexts, seriesIds } = getPartitionIndex(monthPartition);
+  // The first term is tested inline: on Hermes, a call per task adds half to the time of a search.
+  const [firstTerm = '', ...otherTerms] = terms;
+  return tasks.filter((task, index) => {
+    const text = searchTexts[index] ?? '';
+    return (
+      text.includes(firstTerm) &&
+      (otherTerms.length === 0 || containsAllTerms(text, otherTerms)) &&
+      (seriesIds[index] === null || shouldListOccurrence(task))
+    );
+  });
 }
 
 /**
@@ -30,19 +48,17 @@ export function* searchTasks(
     data.series.map((series) => findMatchingOccurrence(series, data.tasks, terms, today)),
   );
   const seriesItemsByMonth = groupBy(seriesItems, (item) => getMonth(item.date));
-  const seriesById = keyBy(data.series, (series) => series.id);
-  const shouldListOccurrence = (occurrence: Task, seriesId: string) =>
-    matchesEditedText(occurrence, seriesById[seriesId], terms) && !seriesItems.includes(occurrence);
+  const seriesById = new Map<string | null, Series>(
+    data.series.map((series) => [series.id, series]),
+  );
+  const shouldListOccurrence = (occurrence: Task) =>
+    matchesEditedText(occurrence, seriesById.get(occurrence.seriesId), terms) &&
+    !seriesItems.includes(occurrence);
 
   const months = union(Object.keys(data.tasks), Object.keys(seriesItemsByMonth)).sort().reverse();
   const monthMatches: Task[][] = [];
   for (const month of months) {
-    const { tasks, searchTexts } = getPartitionIndex(data.tasks[month] ?? {});
-    const storedMatches = tasks.filter(
-      (task, index) =>
-        containsAllTerms(searchTexts[index] ?? '', terms) &&
-        (task.seriesId === null || shouldListOccurrence(task, task.seriesId)),
-    );
+    const storedMatches = searchPartition(data.tasks[month] ?? {}, terms, shouldListOccurrence);
     const seriesMatches = seriesItemsByMonth[month];
     monthMatches.push(
       seriesMatches
@@ -52,7 +68,11 @@ export function* searchTasks(
     yield;
   }
 
-  const matches = ([] as Task[]).concat(...monthMatches);
-  const upcomingMatches = takeWhile(matches, (item) => item.date >= today);
-  return upcomingMatches.sort(compareDates).concat(matches.slice(upcomingMatches.length));
+  // Past months are in order already, and can hold tens of thousands of matches.
+  const recentMonthCount = months.filter((month) => month >= getMonth(today)).length;
+  const recentMatches = monthMatches.slice(0, recentMonthCount).flat();
+  const [upcomingMatches, pastMatches] = partition(recentMatches, (item) => item.date >= today);
+  return upcomingMatches
+    .sort(compareDates)
+    .concat(pastMatches, ...monthMatches.slice(recentMonthCount));
 }

@@ -8,11 +8,7 @@ export function parseSearchTerms(query: string): SearchTerms {
 }
 
 export function containsAllTerms(normalizedText: string, terms: SearchTerms): boolean {
-  // Runs once per task, and on Hermes `every` and its closure cost more than the comparison.
-  for (let index = 0; index < terms.length; index += 1) {
-    if (!normalizedText.includes(terms[index] ?? '')) return false;
-  }
-  return true;
+  return terms.every((term) => normalizedText.includes(term));
 }
 
 export function containsAnyTerm(normalizedText: string, terms: SearchTerms): boolean {
