@@ -30,7 +30,10 @@ export async function readPartitions(
   const partitions: Record<string, unknown> = {};
   let chunkOffset = 0;
   for (const [name, [revision, chunkCount, textLength]] of entries) {
-    const text = chunks.slice(chunkOffset, chunkOffset + chunkCount).join('');
+    // On Hermes, `join` copies even a single chunk.
+    const text = chunks
+      .slice(chunkOffset, chunkOffset + chunkCount)
+      .reduce<string>((joined, chunk) => joined + (chunk ?? ''), '');
     if (text.length !== textLength) {
       throw new Error(
         `Partition ${name} is missing or damaged: revision=${revision}, length=${text.length}, expected=${textLength}`,

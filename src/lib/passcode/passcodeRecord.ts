@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { isPlainObject } from 'es-toolkit';
 
 import type { AttemptState } from './lockout';
 
@@ -11,16 +11,28 @@ export interface PasscodeRecord {
   readonly attempts: AttemptState;
 }
 
-const passcodeRecordSchema = z.object({
-  salt: z.string(),
-  hash: z.string(),
-  attempts: z.object({
-    failedAttemptCount: z.int().nonnegative(),
-    lockoutDeadlineMs: z.number().nullable(),
-  }),
-});
+function isAttemptState(value: unknown): value is AttemptState {
+  return (
+    isPlainObject(value) &&
+    Number.isSafeInteger(value.failedAttemptCount) &&
+    value.failedAttemptCount >= 0 &&
+    (value.lockoutDeadlineMs === null || Number.isFinite(value.lockoutDeadlineMs))
+  );
+}
+
+// Written without zod, which would otherwise be evaluated on every launch.
+function isPasscodeRecord(value: unknown): value is PasscodeRecord {
+  return (
+    isPlainObject(value) &&
+    typeof value.salt === 'string' &&
+    typeof value.hash === 'string' &&
+    isAttemptState(value.attempts)
+  );
+}
 
 /** Throws when `json` is not a passcode record. */
 export function parsePasscodeRecord(json: string): PasscodeRecord {
-  return passcodeRecordSchema.parse(JSON.parse(json));
+  const value: unknown = JSON.parse(json);
+  if (isPasscodeRecord(value)) return value;
+  throw new Error('Passcode record is invalid: expected salt, hash and attempts');
 }

@@ -24,7 +24,7 @@ function getPeriodRange(series: Series, range: DateRange): PeriodRange {
   if (start > end) return EMPTY_PERIOD_RANGE;
 
   const { getPeriodIndex, listPeriodDates } = getSchedule(series);
-  const exceptions = getExceptionSet(series);
+  const exceptions = series.exceptions.length > 0 ? getExceptionSet(series) : null;
   return {
     firstIndex: getPeriodIndex(start),
     lastIndex: getPeriodIndex(end),
@@ -34,7 +34,7 @@ function getPeriodRange(series: Series, range: DateRange): PeriodRange {
         periodIndex === 0
           ? [anchorDate, ...listPeriodDates(0).filter((date) => date > anchorDate)]
           : listPeriodDates(periodIndex);
-      return dates.filter((date) => date >= start && date <= end && !exceptions.has(date));
+      return dates.filter((date) => date >= start && date <= end && !exceptions?.has(date));
     },
   };
 }

@@ -1,6 +1,6 @@
-import { memoize, sumBy } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
-import { getMonth, type IsoDate } from '@/lib/dates/isoDate';
+import type { IsoDate } from '@/lib/dates/isoDate';
 import { memoizeByReference } from '@/lib/memoizeByReference';
 import type { MonthPartition, Task, TaskIndex } from '@/lib/model/types';
 
@@ -14,16 +14,13 @@ const getPartitionQuery = memoizeByReference((partition: MonthPartition) =>
   ),
 );
 
-function listOverdueTasksByMonth(index: TaskIndex, today: IsoDate): Task[][] {
-  const currentMonth = getMonth(today);
-  return Object.entries(index)
-    .filter(([month]) => month <= currentMonth)
-    .sort(([firstMonth], [secondMonth]) => (firstMonth < secondMonth ? -1 : 1))
-    .map(([, partition]) => getPartitionQuery(partition)(today));
-}
-
 const getIndexQuery = memoizeByReference((index: TaskIndex) =>
-  memoize((today: IsoDate) => listOverdueTasksByMonth(index, today).flat()),
+  memoize((today: IsoDate) =>
+    Object.entries(index)
+      .filter(([, partition]) => getPartitionQuery(partition)(today).length > 0)
+      .sort(([firstMonth], [secondMonth]) => (firstMonth < secondMonth ? -1 : 1))
+      .flatMap(([, partition]) => getPartitionQuery(partition)(today)),
+  ),
 );
 
 /**
@@ -36,5 +33,5 @@ export function listOverdueTasks(index: TaskIndex, today: IsoDate): readonly Tas
 
 /** Reads only the partitions that changed since the previous call. */
 export function countOverdueTasks(index: TaskIndex, today: IsoDate): number {
-  return sumBy(listOverdueTasksByMonth(index, today), (tasks) => tasks.length);
+  return listOverdueTasks(index, today).length;
 }
