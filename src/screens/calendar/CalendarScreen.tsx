@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,13 +19,18 @@ export function CalendarScreen() {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const { hasTwoColumns } = useCalendarLayout();
+  const [isWeek, setIsWeek] = useState(false);
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View testID="calendar-panes" style={[styles.content, hasTwoColumns && styles.columns]}>
         <View style={[styles.gridPane, hasTwoColumns && styles.gridColumn]}>
           <CalendarHeader />
           <WeekdayHeader />
-          {hasTwoColumns ? <FullHeightGrid /> : <CollapsibleGrid />}
+          {hasTwoColumns ? (
+            <FullHeightGrid />
+          ) : (
+            <CollapsibleGrid isWeek={isWeek} setIsWeek={setIsWeek} />
+          )}
         </View>
         <View style={hasTwoColumns ? styles.dayColumn : styles.content}>
           <DayPanel />

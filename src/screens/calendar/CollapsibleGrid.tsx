@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -28,17 +27,21 @@ const ACTIVATION_DISTANCE = 14;
 /** A drag longer than this changes the mode. */
 const TOGGLE_DISTANCE = 24;
 
+interface CollapsibleGridProps {
+  /** False during a transition, which slides the whole month behind a shrinking viewport. */
+  isWeek: boolean;
+  setIsWeek: (isWeek: boolean) => void;
+}
+
 /** The month of the single-column layout. A vertical drag, or its handle, collapses it to a week. */
-export function CollapsibleGrid() {
+export function CollapsibleGrid({ isWeek, setIsWeek }: CollapsibleGridProps) {
   const { t } = useLocalization();
   const { rowHeight } = useCalendarLayout();
   const weekStart = useAppState((state) => state.data.settings.weekStart);
   const rowCount = useAppState((state) => countMonthRows(getMonth(state.visibleDate), weekStart));
   const rowIndex = useAppState((state) => getRowIndex(state.visibleDate, weekStart));
-  // False during a transition, which slides the whole month behind a shrinking viewport.
-  const [isWeek, setIsWeek] = useState(false);
   /** 0 shows the month and 1 shows the week. */
-  const progress = useSharedValue(0);
+  const progress = useSharedValue(isWeek ? 1 : 0);
   const startProgress = useSharedValue(0);
   const monthHeight = useDerivedValue(() => withTiming(rowCount * rowHeight, TIMING));
 

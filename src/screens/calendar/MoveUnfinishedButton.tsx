@@ -8,7 +8,7 @@ import { useApp, useAppState } from '@/hooks/useApp';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { IsoDate } from '@/lib/dates/isoDate';
-import { countOverdueTasks, listOverdueTasks } from '@/lib/tasks/overdueTasks';
+import { countOverdueTasks } from '@/lib/tasks/overdueTasks';
 import { showToast } from '@/store/dataActions';
 import { moveOverdueTasks } from '@/store/taskActions';
 import { RADII } from '@/theme/metrics';
@@ -24,10 +24,7 @@ export function MoveUnfinishedButton() {
   const today = useAppState((state) => state.today);
   const overdueCount = useAppState((state) => countOverdueTasks(state.data.tasks, state.today));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const listedIndex = useAppState((state) => (isSheetOpen ? state.data.tasks : null));
   const hasOverdueTasks = overdueCount > 0;
-
-  if (isSheetOpen && !hasOverdueTasks) setIsSheetOpen(false);
 
   function handlePress() {
     if (hasOverdueTasks) setIsSheetOpen(true);
@@ -57,13 +54,7 @@ export function MoveUnfinishedButton() {
         }
       />
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
-        {listedIndex && (
-          <OverdueTaskList
-            tasks={listOverdueTasks(listedIndex, today)}
-            today={today}
-            onMove={moveToDate}
-          />
-        )}
+        <OverdueTaskList key={today} today={today} onMove={moveToDate} />
       </Sheet>
     </>
   );

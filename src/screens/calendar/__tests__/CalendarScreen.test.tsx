@@ -168,6 +168,15 @@ describe('checklist', () => {
     expect(screen.getByRole('button', { name: /this occurrence/i })).toBeOnTheScreen();
   });
 
+  it('keeps a row in the move sheet after it is checked', async () => {
+    await renderApp({ data: { tasks: [buildTask({ title: 'Milk', date: '2027-01-10' })] } });
+    await pressButton(/Move unfinished/);
+
+    await pressControl('checkbox', 'Milk');
+
+    expect(screen.getByRole('checkbox', { name: 'Milk' })).toBeChecked();
+  });
+
   it('says that nothing is left to move when no task is overdue', async () => {
     await renderApp();
 
