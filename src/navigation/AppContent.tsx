@@ -29,9 +29,11 @@ export function AppContent() {
 const styles = StyleSheet.create({
   toastArea: {
     position: 'absolute',
+    top: 0,
     left: SPACING.lg,
     right: SPACING.lg,
     alignItems: 'center',
+    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
 });

@@ -1,8 +1,10 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { useApp } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useOpenEditorRegistration } from '@/hooks/useOpenEditorRegistration';
+import { dismissToast } from '@/store/dataActions';
 
 import { IconButton } from '../IconButton';
 import { DiscardChangesSheet } from '../sheet/DiscardChangesSheet';
@@ -20,12 +22,16 @@ interface FormScreenProps {
 }
 
 export function FormScreen({ title, hasChanges, isFinished, onSave, children }: FormScreenProps) {
+  const app = useApp();
   const { t } = useLocalization();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   useOpenEditorRegistration();
   usePreventRemove(hasChanges && !isFinished, ({ data }) => setBlockedAction(data.action));
+
+  // An earlier Undo could remove the record that the form edits, and the draft with it.
+  useEffect(() => dismissToast(app), [app]);
 
   useEffect(() => {
     if (isFinished) navigation.goBack();

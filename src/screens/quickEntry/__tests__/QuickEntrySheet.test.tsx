@@ -95,6 +95,16 @@ it('undoes a paste and keeps the line typed after it', async () => {
   expect(listRowTitles()).toEqual(['Bread']);
 });
 
+it('withdraws the Undo of a paste when a pasted task is opened', async () => {
+  await openQuickEntry();
+  await changeText('New task', 'Milk\nEggs');
+  await pressButton('Done');
+
+  await pressButton('Eggs');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 it('refuses a paste of 1,001 lines with a message', async () => {
   await openQuickEntry();
 
