@@ -91,3 +91,27 @@ test('rotating a tablet to landscape puts the checklist right of the grid', asyn
     expect(checklistBox.x).toBeGreaterThanOrEqual(gridBox.x + gridBox.width);
   }).toPass({ timeout: 15_000 });
 });
+
+test.describe('on a day with 30 added tasks', () => {
+  test.beforeEach(async ({ page }) => {
+    await openPreview(page);
+    await getButton(page, 'Add tasks').click();
+    await page.getByTestId('quick-entry-input').fill('Errand\n'.repeat(29));
+    await page.getByTestId('quick-entry-input').fill('Zucchini');
+    await getButton(page, 'Done').click();
+  });
+
+  test('closing Quick Entry scrolls to the newest task', async ({ page }) => {
+    await expect(getCheckbox(page.getByTestId('checklist'), 'Zucchini')).toBeInViewport();
+  });
+
+  test('opening a search result scrolls to its task', async ({ page }) => {
+    await page.reload();
+    await getButton(page, 'Search').click();
+    await page.getByRole('searchbox').fill('zucc');
+
+    await getButton(page, /^Zucchini/).click();
+
+    await expect(getCheckbox(page.getByTestId('checklist'), 'Zucchini')).toBeInViewport();
+  });
+});

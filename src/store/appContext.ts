@@ -33,6 +33,7 @@ export function createAppContext(services: Services): AppContext {
     visibleDate: today,
     calendarRequestCount: 0,
     tappedReminderDate: null,
+    scrollTarget: undefined,
     isQuickEntryOpen: false,
     openEditorCount: 0,
     toast: null,

@@ -1,5 +1,5 @@
 import type { IsoDate } from '@/lib/dates/isoDate';
-import type { AppData } from '@/lib/model/types';
+import type { AppData, Task } from '@/lib/model/types';
 import type { DeviceLocale } from '@/lib/settings/settings';
 import type { LifecycleStatus } from '@/services/lifecycle';
 import type { NotificationPermission } from '@/services/notifier';
@@ -35,6 +35,8 @@ export interface AppState {
   calendarRequestCount: number;
   /** The day of the reminder that brought the app to the foreground, until it leaves again. */
   tappedReminderDate: IsoDate | null;
+  /** The item that the checklist should scroll to: a search result, or a task just added. */
+  scrollTarget: Task | undefined;
   isQuickEntryOpen: boolean;
   /** The number of open forms and sheets, which a reload of the runtime would discard. */
   openEditorCount: number;

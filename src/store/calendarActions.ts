@@ -1,6 +1,7 @@
 import { getPageIndex, type PageUnit } from '@/lib/calendar/pagination';
-import type { IsoDate } from '@/lib/dates/isoDate';
+import { addDays, clampToSupportedDates, type IsoDate } from '@/lib/dates/isoDate';
 import { getLocalDate } from '@/lib/dates/wallClock';
+import type { Task } from '@/lib/model/types';
 
 import type { AppContext } from './appContext';
 
@@ -8,13 +9,21 @@ export function selectDate({ store }: AppContext, date: IsoDate): void {
   store.setState({ selectedDate: date, visibleDate: date });
 }
 
-/** Prefers the selected date if that page contains it, so week mode opens on the selection. */
-export function showPageOfDate({ store }: AppContext, unit: PageUnit, date: IsoDate): void {
+export function setScrollTarget({ store }: AppContext, scrollTarget: Task | undefined): void {
+  store.setState({ scrollTarget });
+}
+
+/**
+ * Prefers the selected date if the page contains it, so week mode opens on the selection. Otherwise
+ * uses the page's fourth day: most of its week is in the month that the title names.
+ */
+export function showPage({ store }: AppContext, unit: PageUnit, firstDate: IsoDate): void {
   const { selectedDate, data } = store.getState();
   const { weekStart } = data.settings;
   const containsSelection =
-    getPageIndex(unit, date, weekStart) === getPageIndex(unit, selectedDate, weekStart);
-  store.setState({ visibleDate: containsSelection ? selectedDate : date });
+    getPageIndex(unit, firstDate, weekStart) === getPageIndex(unit, selectedDate, weekStart);
+  const fourthDate = clampToSupportedDates(addDays(firstDate, 3));
+  store.setState({ visibleDate: containsSelection ? selectedDate : fourthDate });
 }
 
 /** Selects `date` and returns to the Calendar screen from any screen or sheet. */

@@ -1,7 +1,7 @@
 import { PagedGrid } from '@/components/calendar/PagedGrid';
 import { useApp, useAppState } from '@/hooks/useApp';
 import type { PageUnit } from '@/lib/calendar/pagination';
-import { selectDate, showPageOfDate } from '@/store/calendarActions';
+import { selectDate, showPage } from '@/store/calendarActions';
 
 interface CalendarGridProps {
   unit: PageUnit;
@@ -18,7 +18,7 @@ export function CalendarGrid(props: CalendarGridProps) {
       {...props}
       visibleDate={visibleDate}
       selectedDate={selectedDate}
-      onVisibleDateChange={(date) => showPageOfDate(app, props.unit, date)}
+      onVisibleDateChange={(date) => showPage(app, props.unit, date)}
       onSelect={(date) => selectDate(app, date)}
     />
   );

@@ -1,8 +1,8 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import Animated from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/EmptyState';
-import { useApp } from '@/hooks/useApp';
+import { useApp, useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { IsoDate } from '@/lib/dates/isoDate';
 import type { Task } from '@/lib/model/types';
@@ -15,6 +15,7 @@ import { useCalendarLayout } from './calendarLayout';
 import { ChecklistRow } from './ChecklistRow';
 import { DayLabels } from './DayLabels';
 import type { SwipeableCardRef } from './SwipeableCard';
+import { useScrollTarget } from './useScrollTarget';
 
 interface ChecklistProps {
   date: IsoDate;
@@ -28,11 +29,22 @@ export function Checklist({ date, items, onReorder }: ChecklistProps) {
   const { isShort, toolbarClearance } = useCalendarLayout();
   const [occurrenceToDelete, setOccurrenceToDelete] = useState<Task | null>(null);
   const openCard = useRef<SwipeableCardRef | null>(null);
+  const { listRef, retryScroll, cancelScroll } = useScrollTarget(items);
+  const isEditorOpen = useAppState((state) => state.openEditorCount > 0);
+
+  useEffect(() => {
+    if (isEditorOpen) openCard.current?.current?.closeCard();
+  }, [isEditorOpen]);
 
   function setOpenCard(cardRef: SwipeableCardRef | null) {
     const previousCardRef = openCard.current;
     if (previousCardRef !== cardRef) previousCardRef?.current?.closeCard();
     openCard.current = cardRef;
+  }
+
+  function handleScrollStart() {
+    cancelScroll();
+    setOpenCard(null);
   }
 
   function requestDelete(item: Task) {
@@ -43,6 +55,7 @@ export function Checklist({ date, items, onReorder }: ChecklistProps) {
   return (
     <>
       <Animated.FlatList
+        ref={listRef}
         testID="checklist"
         data={items}
         keyExtractor={getItemKey}
@@ -66,7 +79,8 @@ export function Checklist({ date, items, onReorder }: ChecklistProps) {
         // On Android, clipping makes rows vanish during the layout animation.
         removeClippedSubviews={false}
         windowSize={7}
-        onScrollBeginDrag={() => setOpenCard(null)}
+        onScrollBeginDrag={handleScrollStart}
+        onScrollToIndexFailed={retryScroll}
         contentContainerStyle={{ paddingBottom: toolbarClearance }}
       />
       <DeleteScopeSheet item={occurrenceToDelete} onClose={() => setOccurrenceToDelete(null)} />

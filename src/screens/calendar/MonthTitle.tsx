@@ -12,7 +12,7 @@ import { useApp, useAppState } from '@/hooks/useApp';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLocalization } from '@/hooks/useLocalization';
 import { getMonth, getMonthRange, parseIsoDate, type IsoDate } from '@/lib/dates/isoDate';
-import { showPageOfDate } from '@/store/calendarActions';
+import { showPage } from '@/store/calendarActions';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 
 /** The visible month and year. A press opens the month picker. */
@@ -30,7 +30,7 @@ export function MonthTitle() {
 
   function showMonth(firstDay: IsoDate) {
     setIsPickerOpen(false);
-    showPageOfDate(app, 'month', firstDay);
+    showPage(app, 'month', firstDay);
   }
 
   return (

@@ -9,7 +9,7 @@ import { useApp, useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { IsoDate } from '@/lib/dates/isoDate';
 import { listChecklistItems } from '@/lib/tasks/checklist';
-import { selectDate } from '@/store/calendarActions';
+import { selectDate, setScrollTarget } from '@/store/calendarActions';
 import { addTasks } from '@/store/taskActions';
 
 import { CategoryPicker } from '../categories/CategoryPicker';
@@ -39,6 +39,7 @@ export function QuickEntryForm({ inputRef, onDone }: QuickEntryFormProps) {
     addTasks(app, { titles, date, categoryId });
     // Closing the sheet then reveals the new tasks.
     selectDate(app, date);
+    setScrollTarget(app, listChecklistItems(app.store.getState().data, date).at(-titles.length));
     setOpenPicker(null);
   }
 

@@ -11,7 +11,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import type { Task } from '@/lib/model/types';
 import { findNoteExcerpt } from '@/lib/search/highlights';
 import type { SearchTerms } from '@/lib/search/searchTerms';
-import { openCalendarOnDate } from '@/store/calendarActions';
+import { openCalendarOnDate, setScrollTarget } from '@/store/calendarActions';
 import { ROW_GAP } from '@/theme/metrics';
 
 import { HighlightedText } from './HighlightedText';
@@ -44,6 +44,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   function openDay() {
     Keyboard.dismiss();
     openCalendarOnDate(app, item.date);
+    setScrollTarget(app, item);
   }
 
   return (
