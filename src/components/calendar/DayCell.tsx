@@ -7,10 +7,10 @@ import type { Localization } from '@/i18n/localization';
 import { summarizeDay } from '@/lib/calendar/daySummary';
 import { parseIsoDate, type IsoDate } from '@/lib/dates/isoDate';
 import type { Task } from '@/lib/model/types';
+import { getCategoryColors } from '@/theme/categoryColors';
 import type { ColorName } from '@/theme/colors';
-import { createStylesHook } from '@/theme/theme';
+import { createStylesHook, useTheme } from '@/theme/theme';
 
-import { CategoryDot } from '../CategoryDot';
 import { Chip } from '../Chip';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -62,6 +62,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
     MAX_TITLE_COUNT,
   );
   const { openCount, dotColors, openTitles } = summarizeDay(items, categoriesById, titleCount);
+  const { scheme } = useTheme();
   const styles = useStyles();
   return (
     <Touchable
@@ -73,9 +74,10 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
     >
       <View
         style={[
-          styles.disc,
-          size === 'compact' && styles.compactDisc,
-          isSelected && (isToday ? styles.todayDisc : styles.selectedDisc),
+          styles.number,
+          size === 'compact' && styles.compactNumber,
+          isSelected && styles.disc,
+          isSelected && isToday && styles.todayDisc,
         ]}
       >
         <Text
@@ -95,7 +97,10 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
           ]}
         >
           {dotColors.map((color, index) => (
-            <CategoryDot key={index} color={color} size={5} />
+            <View
+              key={index}
+              style={[styles.dot, { backgroundColor: getCategoryColors(color, scheme).marker }]}
+            />
           ))}
           {openCount > 0 && (
             <Text variant="cellCount" color="secondaryText" isInFixedShape>
@@ -125,17 +130,12 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
 const useStyles = createStylesHook((colors) => ({
   cell: { flex: 1, alignItems: 'center' },
   largeCell: { paddingTop: 4 },
-  disc: {
-    width: DISC_SIZE,
-    height: DISC_SIZE,
-    borderRadius: DISC_SIZE / 2,
-    overflow: 'hidden',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  compactDisc: { width: 24, height: 24 },
+  // It has layout properties only, so React Native creates no native view for an unselected number.
+  number: { width: DISC_SIZE, height: DISC_SIZE, alignItems: 'center', justifyContent: 'center' },
+  compactNumber: { width: 24, height: 24 },
+  disc: { borderRadius: DISC_SIZE / 2, overflow: 'hidden', backgroundColor: colors.text },
   todayDisc: { backgroundColor: colors.accent },
-  selectedDisc: { backgroundColor: colors.text },
+  dot: { width: 5, height: 5, borderRadius: 2.5 },
   dots: { height: 13, flexDirection: 'row', alignItems: 'center', gap: 2 },
   compactDots: { height: 10 },
   doneDots: { opacity: 0.4 },
