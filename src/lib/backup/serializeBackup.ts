@@ -22,7 +22,9 @@ export async function serializeBackup(
     ddays,
   });
   const taskBatches = await mapBatches(listAllTasks(tasks), stringifyMembers, onProgress);
-  const json = `{${otherMembers},"tasks":[${taskBatches.join(',')}]}`;
+  const taskParts = taskBatches.flatMap((batch, index) => (index === 0 ? [batch] : [',', batch]));
+  // One join, because on Hermes each concatenation copies the whole text.
+  const json = [`{${otherMembers},"tasks":[`, ...taskParts, ']}'].join('');
   if (exceedsSizeLimit(json)) {
     throw new BackupFormatError('dataTooLarge', `Data is too large: length=${json.length}`);
   }
