@@ -88,8 +88,8 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.ts', '{src,dev,modules,plugins,scripts}/**/*.{ts,tsx}'],
-    ignores: TEST_FILES,
+    files: ['*.ts', '{src,dev,bench,modules,plugins,scripts}/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'bench/peers/**'],
     languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
     rules: {
       ...typescriptEslint.configs.recommendedTypeCheckedOnly.at(-1).rules,
@@ -135,5 +135,9 @@ module.exports = defineConfig([
       ],
     },
   },
+  // These files import packages that only `npm run bench` installs.
+  { files: ['bench/peers/**'], rules: { 'import/no-unresolved': 'off' } },
+  // This file polyfills the benchmark's older Hermes.
+  { files: ['bench/hermes/globals.ts'], rules: { 'no-extend-native': 'off' } },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 ]);
