@@ -1,3 +1,4 @@
+import { isString } from 'es-toolkit';
 import {
   getAllScheduledNotificationsAsync,
   SchedulableTriggerInputTypes,
@@ -5,7 +6,6 @@ import {
   setNotificationCategoryAsync,
   type NotificationRequest,
 } from 'expo-notifications';
-import { z } from 'zod';
 
 import type { ReminderTarget } from '@/lib/reminders/reminderTarget';
 
@@ -13,8 +13,6 @@ import { REMINDER_CHANNEL_ID } from './channels';
 
 export const MARK_DONE_ACTION_ID = 'markDone';
 const CATEGORY_ID = 'reminder';
-
-const dataSchema = z.object({ date: z.string(), itemKey: z.string(), fireAt: z.string() });
 
 export interface ReminderRequest {
   id: string;
@@ -37,7 +35,7 @@ export async function setReminderCategory(markDoneLabel: string): Promise<void> 
 
 export async function scheduleReminder(reminder: ReminderRequest): Promise<void> {
   const { id, fireAt, title, body, target } = reminder;
-  const data: z.infer<typeof dataSchema> = { ...target, fireAt: fireAt.toISOString() };
+  const data = { ...target, fireAt: fireAt.toISOString() };
   await scheduleNotificationAsync({
     identifier: id,
     content: { title, body, data, sound: true, categoryIdentifier: CATEGORY_ID },
@@ -54,14 +52,15 @@ export function parseReminder({
   identifier,
   content,
 }: NotificationRequest): ReminderRequest | null {
-  const { data } = dataSchema.safeParse(content.data);
-  if (!data) return null;
+  const { date, itemKey, fireAt } = content.data ?? {};
+  // Written without zod, which would otherwise be evaluated on every launch.
+  if (!isString(date) || !isString(itemKey) || !isString(fireAt)) return null;
   return {
     id: identifier,
-    fireAt: new Date(data.fireAt),
+    fireAt: new Date(fireAt),
     title: content.title,
     body: content.body,
-    target: { date: data.date, itemKey: data.itemKey },
+    target: { date, itemKey },
   };
 }
 
