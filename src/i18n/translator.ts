@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 
+import { memoize } from 'es-toolkit';
 import { createInstance, type PostProcessorModule, type TFunction } from 'i18next';
 
 import type { Language } from '@/lib/settings/languages';
@@ -42,10 +43,26 @@ void i18n.init({
   postProcess: braceUnescaper.name,
 });
 
+type TranslateKey = (key: string, values?: { count?: number }) => string;
+
+/**
+ * Each edit repeats about 100 messages, and i18next takes up to 0.1 ms for each on Hermes. A message
+ * with values other than `count` is not cached, because those values are unbounded.
+ */
+function cacheMessages(translateKey: TranslateKey): TranslateKey {
+  const getMessageCache = memoize((key: string) =>
+    memoize((count?: number) => translateKey(key, { count })),
+  );
+  return (key, values = {}) =>
+    Object.keys(values).every((name) => name === 'count')
+      ? getMessageCache(key)(values.count)
+      : translateKey(key, values);
+}
+
 /** `localeTag` is `language` with an optional region, which selects the digit grouping. */
 export function getTranslator(language: Language, localeTag: string = language): Translator {
   if (!i18n.hasResourceBundle(language, NAMESPACE)) {
     i18n.addResourceBundle(language, NAMESPACE, loadCatalogue(language));
   }
-  return i18n.getFixedT(localeTag);
+  return cacheMessages(i18n.getFixedT(localeTag) as TranslateKey) as Translator;
 }
