@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
-  Easing,
   useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
@@ -13,14 +12,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { TRANSITION_DURATION_MS } from '@/theme/metrics';
+import { SETTLE_ANIMATION } from '@/theme/motion';
 
 const ACTIVATION_DISTANCE = 12;
 /** A release continues at its velocity for this long when the target page is chosen. */
 const PROJECTION_SECONDS = 0.15;
 /** The fraction of the width that a swipe must cover to change the page. */
 const PAGE_THRESHOLD = 0.2;
-const SETTLE_ANIMATION = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 interface PagerProps {
   index: number;

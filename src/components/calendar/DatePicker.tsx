@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
+import { MAX_ROW_COUNT } from '@/lib/calendar/gridLayout';
 import {
   addDays,
   getMonth,
@@ -19,7 +20,7 @@ import { PickerHeader } from './PickerHeader';
 import { WEEKDAY_HEADER_HEIGHT, WeekdayHeader } from './WeekdayHeader';
 
 /** Fits six rows, so the buttons stay in position when the month changes. */
-const GRID_HEIGHT = 6 * COMPACT_DAY_CELL_HEIGHT + 6;
+const GRID_HEIGHT = MAX_ROW_COUNT * COMPACT_DAY_CELL_HEIGHT + 6;
 
 interface DatePickerProps {
   value: IsoDate;

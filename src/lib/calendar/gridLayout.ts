@@ -14,6 +14,8 @@ import {
 } from '@/lib/dates/isoDate';
 import type { WeekStart } from '@/lib/settings/settings';
 
+export const MAX_ROW_COUNT = 6;
+
 /** Seven cells. Null is a blank cell. */
 export type GridRow = readonly (IsoDate | null)[];
 

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
 import type { IsoDate } from '@/lib/dates/isoDate';
-import type { AppData, EditContext, Task } from '@/lib/model/types';
+import type { AppData, EditContext, Task, TaskIndex } from '@/lib/model/types';
 
 import { applyTaskChanges, listTasksOnDate, type TaskChanges } from './taskIndex';
 
@@ -63,6 +63,11 @@ export function moveTasks(
   return changeTasks(data, { remove: tasks, put: movedTasks });
 }
 
+/** Occurrences are ordered by time, not by drag. */
+export function listReorderableTasks(index: TaskIndex, date: IsoDate): Task[] {
+  return listTasksOnDate(index, date).filter((task) => task.seriesId === null);
+}
+
 /** Ignores unknown ids. Plain tasks that `orderedTaskIds` omits go last, in their current order. */
 export function setTaskOrder(
   data: AppData,
@@ -71,7 +76,7 @@ export function setTaskOrder(
   { now }: EditContext,
 ): AppData {
   const indexesById = new Map(orderedTaskIds.map((id, index) => [id, index]));
-  const plainTasks = listTasksOnDate(data.tasks, date).filter((task) => task.seriesId === null);
+  const plainTasks = listReorderableTasks(data.tasks, date);
   const reorderedTasks = sortBy(plainTasks, [
     (task) => indexesById.get(task.id) ?? orderedTaskIds.length,
   ]).flatMap((task, sortOrder) =>

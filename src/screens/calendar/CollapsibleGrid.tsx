@@ -14,14 +14,13 @@ import { DRAG_INDICATOR_HEIGHT, DragIndicator } from '@/components/DragIndicator
 import { Touchable } from '@/components/Touchable';
 import { useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
-import { countMonthRows, getRowIndex } from '@/lib/calendar/gridLayout';
+import { countMonthRows, getRowIndex, MAX_ROW_COUNT } from '@/lib/calendar/gridLayout';
 import { getMonth } from '@/lib/dates/isoDate';
 import { MIN_TOUCH_SIZE, TRANSITION_DURATION_MS } from '@/theme/metrics';
 
 import { CalendarGrid } from './CalendarGrid';
 import { useCalendarLayout } from './calendarLayout';
 
-const MAX_ROW_COUNT = 6;
 const TIMING = { duration: TRANSITION_DURATION_MS };
 const ACTIVATION_DISTANCE = 14;
 /** A drag longer than this changes the mode. */

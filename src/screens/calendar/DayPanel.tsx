@@ -4,11 +4,12 @@ import { useApp, useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { IsoDate } from '@/lib/dates/isoDate';
 import { listChecklistItems } from '@/lib/tasks/checklist';
+import { listReorderableTasks } from '@/lib/tasks/taskEdits';
 import { showToast } from '@/store/dataActions';
 
 import { Checklist } from './Checklist';
 import { DayHeader } from './DayHeader';
-import { listReorderableTasks, MAX_REORDER_COUNT, ReorderPanel } from './ReorderPanel';
+import { MAX_REORDER_COUNT, ReorderPanel } from './ReorderPanel';
 
 /** The selected date: its header and checklist, or its reorder mode. */
 export function DayPanel() {

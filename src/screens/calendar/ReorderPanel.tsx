@@ -10,8 +10,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useCategoriesById } from '@/hooks/useCategoriesById';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { IsoDate } from '@/lib/dates/isoDate';
-import type { Task, TaskIndex } from '@/lib/model/types';
-import { listTasksOnDate } from '@/lib/tasks/taskIndex';
+import { listReorderableTasks } from '@/lib/tasks/taskEdits';
 import { reorderTasks } from '@/store/taskActions';
 import { RADII, ROW_GAP, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/theme';
@@ -20,11 +19,6 @@ import { useCalendarLayout } from './calendarLayout';
 
 /** The reorderable list mounts every row. */
 export const MAX_REORDER_COUNT = 200;
-
-/** Occurrences are ordered by time, not by drag. */
-export function listReorderableTasks(index: TaskIndex, date: IsoDate): Task[] {
-  return listTasksOnDate(index, date).filter((task) => task.seriesId === null);
-}
 
 export function ReorderPanel({ date, onDone }: { date: IsoDate; onDone: () => void }) {
   const app = useApp();

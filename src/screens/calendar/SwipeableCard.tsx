@@ -3,14 +3,14 @@ import { Pressable, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
-  Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { SPACING, TRANSITION_DURATION_MS } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
+import { SETTLE_ANIMATION } from '@/theme/motion';
 
 import { SWIPE_PANEL_WIDTH } from './SwipeActions';
 
@@ -19,7 +19,6 @@ const ACTIVATION_DISTANCE = 10;
 const OPEN_THRESHOLD = 48;
 /** A release continues at its velocity for this long when it is compared with the threshold. */
 const PROJECTION_SECONDS = 0.05;
-const SETTLE_ANIMATION = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 export type SwipeableCardRef = RefObject<{ closeCard: () => void } | null>;
 
