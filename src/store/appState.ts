@@ -1,6 +1,7 @@
 import type { IsoDate } from '@/lib/dates/isoDate';
 import type { AppData, Task } from '@/lib/model/types';
 import type { DeviceLocale } from '@/lib/settings/settings';
+import type { UndoableChange } from '@/lib/undo/undoChange';
 import type { LifecycleStatus } from '@/services/lifecycle';
 import type { NotificationPermission } from '@/services/notifier';
 
@@ -12,7 +13,7 @@ export interface Toast {
   /** A second line. Example: the notice that a reminder is in the past. */
   detail?: string;
   /** The change that the toast's Undo button reverts. */
-  undoableChange?: { before: AppData; after: AppData };
+  undoableChange?: UndoableChange;
 }
 
 export interface AppState {

@@ -1,5 +1,6 @@
 import type { AppData, EditContext } from '@/lib/model/types';
 import type { Settings } from '@/lib/settings/settings';
+import type { ChangedItem } from '@/lib/undo/undoChange';
 
 import type { AppContext } from './appContext';
 import type { Toast } from './appState';
@@ -15,10 +16,16 @@ export function updateData({ store, services }: AppContext, applyEdit: DataEdit)
 }
 
 /** Applies the edit and shows `toast` with an Undo button. */
-export function updateDataWithUndo(app: AppContext, toast: Toast, applyEdit: DataEdit): void {
+export function updateDataWithUndo(
+  app: AppContext,
+  toast: Toast,
+  applyEdit: DataEdit,
+  changedItem?: ChangedItem,
+): void {
   const before = app.store.getState().data;
   updateData(app, applyEdit);
-  showToast(app, { ...toast, undoableChange: { before, after: app.store.getState().data } });
+  const after = app.store.getState().data;
+  showToast(app, { ...toast, undoableChange: { before, after, changedItem } });
 }
 
 export function updateSettings(app: AppContext, changes: Partial<Settings>): void {

@@ -9,10 +9,10 @@ import {
 import { findChecklistItem, getItemKey } from '@/lib/tasks/checklist';
 import { listOverdueTasks } from '@/lib/tasks/overdueTasks';
 import { appendTasks, moveTasks, setTaskOrder, type NewTasks } from '@/lib/tasks/taskEdits';
-import { revertChange } from '@/lib/undo/revertChange';
+import { undoChange } from '@/lib/undo/undoChange';
 
 import type { AppContext } from './appContext';
-import { updateData, updateDataWithUndo, type DataEdit } from './dataActions';
+import { dismissToast, updateData, updateDataWithUndo, type DataEdit } from './dataActions';
 import { selectLocalization } from './selectors';
 import { formatMoveMessage, getPastReminderNotice, shortenTitle } from './taskToasts';
 
@@ -45,9 +45,8 @@ export function moveItem(app: AppContext, item: Task, date: IsoDate): void {
     message: formatMoveMessage(app.store.getState(), currentItem.title, date),
     detail: getPastReminderNotice(app, [currentItem], date),
   };
-  updateDataWithUndo(app, toast, (data, context) =>
-    moveItemToDate(data, currentItem, date, context),
-  );
+  const edit: DataEdit = (data, context) => moveItemToDate(data, currentItem, date, context);
+  updateDataWithUndo(app, toast, edit, { item: currentItem, targetDate: date });
 }
 
 /** `date` is today or tomorrow. */
@@ -85,8 +84,9 @@ export function reorderTasks(
 }
 
 /** Reverts the change of the visible toast, and dismisses the toast. */
-export function undoLastChange({ store }: AppContext): void {
-  const { toast, data } = store.getState();
-  if (!toast?.undoableChange) return;
-  store.setState({ data: revertChange({ ...toast.undoableChange, current: data }), toast: null });
+export function undoLastChange(app: AppContext): void {
+  const change = app.store.getState().toast?.undoableChange;
+  if (!change) return;
+  dismissToast(app);
+  updateData(app, (data, context) => undoChange(change, data, context));
 }

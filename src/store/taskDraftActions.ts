@@ -17,7 +17,7 @@ export function saveTaskDraft(app: AppContext, { item, draft, scope }: DraftEdit
   const draftEdit = { item: currentItem, draft: trimDraft(draft), scope };
   const edit: DataEdit = (data, context) => applyDraft(data, draftEdit, context);
   const toast = createSaveToast(app, draftEdit);
-  if (toast) updateDataWithUndo(app, toast, edit);
+  if (toast) updateDataWithUndo(app, toast, edit, { item: currentItem, targetDate: draft.date });
   else updateData(app, edit);
 }
 
