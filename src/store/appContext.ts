@@ -24,6 +24,7 @@ export function createAppContext(services: Services): AppContext {
     loadStatus: 'loading',
     hasSaveFailed: false,
     data: createEmptyData(createDefaultSettings(deviceLocale)),
+    pendingReplacementCount: 0,
     today,
     deviceLocale,
     lifecycleStatus: services.lifecycle.getStatus(),

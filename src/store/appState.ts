@@ -21,6 +21,8 @@ export interface AppState {
   loadStatus: 'loading' | 'ready' | 'failed';
   hasSaveFailed: boolean;
   data: AppData;
+  /** The number of unfinished restores and erases. Each discards an edit of `data` made meanwhile. */
+  pendingReplacementCount: number;
 
   today: IsoDate;
   deviceLocale: DeviceLocale;

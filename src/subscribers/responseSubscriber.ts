@@ -21,7 +21,8 @@ function markTargetDone(app: AppContext, { date, itemKey }: ReminderTarget): voi
 
 /**
  * Handles taps on reminders and widgets. They can arrive before the launch has finished, so "Mark
- * as done" waits for the data, and opening a day also waits for the unlock.
+ * as done" waits for the data, and for a restore that is replacing it. Opening a day waits for the
+ * data and the unlock.
  */
 export function startResponseSubscriber(app: AppContext): Subscriber {
   const { clock, keyValueStore, lifecycle, notifier } = app.services;
@@ -30,9 +31,11 @@ export function startResponseSubscriber(app: AppContext): Subscriber {
 
   // Each request is dequeued before its action runs, because the action calls this function again.
   function applyPendingRequests(): void {
-    const { loadStatus, lifecycleStatus, lock } = app.store.getState();
+    const { loadStatus, pendingReplacementCount, lifecycleStatus, lock } = app.store.getState();
     if (loadStatus !== 'ready') return;
-    for (const target of pendingDoneTargets.splice(0)) markTargetDone(app, target);
+    if (pendingReplacementCount === 0) {
+      for (const target of pendingDoneTargets.splice(0)) markTargetDone(app, target);
+    }
 
     // Until the app is active, `isLocked` does not yet reflect the time spent in the background.
     if (pendingDate === null || lifecycleStatus !== 'active' || lock.isLocked) return;

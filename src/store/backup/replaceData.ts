@@ -6,6 +6,10 @@ import type { AppState } from '../appState';
 import { saveData } from '../persistenceActions';
 import { getCommittedState } from './backupState';
 
+function addToPendingCount({ store }: AppContext, delta: number): void {
+  store.setState((state) => ({ pendingReplacementCount: state.pendingReplacementCount + delta }));
+}
+
 /**
  * Replaces all of the data with the result of `commitData`. Unlike an edit, it is stored first and
  * shown second, so a rejection leaves the previous data in place.
@@ -14,6 +18,7 @@ export async function replaceData(
   app: AppContext,
   commitData: (storage: DataStorage, state: AppState) => Promise<Commit>,
 ): Promise<void> {
+  addToPendingCount(app, 1);
   try {
     await app.repository.runExclusive(async (storage) => {
       const commit = await commitData(storage, app.store.getState());
@@ -29,5 +34,7 @@ export async function replaceData(
     // Reverts a root write that was reported as failed but was applied.
     await saveData(app);
     throw error;
+  } finally {
+    addToPendingCount(app, -1);
   }
 }

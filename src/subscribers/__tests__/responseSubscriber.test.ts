@@ -1,5 +1,7 @@
 import { listChecklistItems } from '@/lib/tasks/checklist';
+import { restoreBackup, undoRestore } from '@/store/backup/restoreActions';
 import { unlockWithPasscode } from '@/store/lock/passcodeActions';
+import { buildParsedBackup } from '@test/backupHelpers';
 import { buildSeries } from '@test/builders';
 import { launchRuntime, startRuntime } from '@test/launchRuntime';
 import { createServicesWithPasscode, PASSCODE } from '@test/passcode';
@@ -99,6 +101,46 @@ describe('"Mark as done"', () => {
     app.store.setState({ openEditorCount: 1 });
     services.notifier.emitResponse(markDone);
     expect(getState().calendarRequestCount).toBe(0);
+  });
+
+  describe('during a restore', () => {
+    const backup = buildParsedBackup({ series: [{ ...DATA.series[0], title: 'Restored' }] });
+
+    it('checks and stores the item in the restored data', async () => {
+      const { app, services, waitUntilIdle } = await launchRuntime({ data: DATA });
+
+      const restore = restoreBackup(app, backup);
+      services.notifier.emitResponse(markDone);
+      await restore;
+      await waitUntilIdle();
+
+      const { getState } = await launchRuntime({ services });
+      expect(listChecklistItems(getState().data, '2027-01-18')).toMatchObject([
+        { title: 'Restored', done: true },
+      ]);
+    });
+
+    it('checks the item in the previous data when the restore fails', async () => {
+      const { app, services, getState } = await launchRuntime({ data: DATA });
+      services.keyValueStore.injectFault({ callIndex: 0 });
+
+      const restore = restoreBackup(app, backup);
+      services.notifier.emitResponse(markDone);
+
+      expect(await restore).toMatchObject({ status: 'failed' });
+      expect(listChecklistItems(getState().data, '2027-01-18')).toMatchObject([{ done: true }]);
+    });
+
+    it('checks the item in the data that "Undo restore" returns to', async () => {
+      const { app, services, getState } = await launchRuntime({ data: DATA });
+      await restoreBackup(app, buildParsedBackup({}));
+
+      const undo = undoRestore(app);
+      services.notifier.emitResponse(markDone);
+      await undo;
+
+      expect(listChecklistItems(getState().data, '2027-01-18')).toMatchObject([{ done: true }]);
+    });
   });
 });
 
