@@ -36,8 +36,13 @@ test('picker', async ({ page }) => {
   await getButton(page, 'New category').click();
   await page.getByLabel('Category name').fill('Home');
   await captureState(page, 'categories/picker-duplicate-name');
+  await page.getByLabel('Category name').fill('Gar');
   await getButton(page, 'Done').click();
   await getButton(page, /^Dentist/).click();
+  await getButton(page, /^Category/).click();
+  await captureState(page, 'categories/picker-kept-name');
+  await page.getByLabel('Category name').clear();
+  await page.getByRole('radio', { name: 'None' }).click();
   await getButton(page, /^Category/).click();
   await captureState(page, 'categories/picker-sheet');
 });

@@ -36,6 +36,7 @@ export function createAppContext(services: Services): AppContext {
     tappedReminderDate: null,
     scrollTarget: undefined,
     isQuickEntryOpen: false,
+    categoryNameDraft: '',
     openEditorCount: 0,
     toast: null,
     lock: INITIAL_LOCK_STATE,

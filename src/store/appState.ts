@@ -41,6 +41,8 @@ export interface AppState {
   /** The item that the checklist should scroll to: a search result, or a task just added. */
   scrollTarget: Task | undefined;
   isQuickEntryOpen: boolean;
+  /** The name typed in the category picker and not added yet. It outlives the picker. */
+  categoryNameDraft: string;
   /** The number of open forms and sheets, which a reload of the runtime would discard. */
   openEditorCount: number;
   toast: Toast | null;

@@ -42,3 +42,7 @@ export function deleteCategory(app: AppContext, { id, name }: Category): void {
     removeCategory(data, id, context),
   );
 }
+
+export function setCategoryNameDraft({ store }: AppContext, name: string): void {
+  store.setState({ categoryNameDraft: name });
+}

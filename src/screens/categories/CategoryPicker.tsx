@@ -5,7 +5,7 @@ import { CategoryDot } from '@/components/CategoryDot';
 import { RowDivider } from '@/components/GroupedList';
 import { ListRow } from '@/components/ListRow';
 import { OptionRow } from '@/components/OptionRow';
-import { useAppState } from '@/hooks/useApp';
+import { useApp, useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
 import { hasReachedCategoryLimit, MAX_CATEGORY_COUNT } from '@/lib/categories/categoryRules';
 import type { Category } from '@/lib/model/types';
@@ -24,11 +24,13 @@ export interface CategoryPickerProps {
 
 /** For use inside a sheet: it shrinks to the available height and leaves the keyboard open. */
 export function CategoryPicker({ value, onChange }: CategoryPickerProps) {
+  const app = useApp();
   const { t } = useLocalization();
   const styles = useStyles();
   const categories = useAppState((state) => state.data.categories);
   const listRef = useRef<FlatList<Category | null>>(null);
-  const [isCreating, setIsCreating] = useState(false);
+  const [isResumingDraft] = useState(app.store.getState().categoryNameDraft.trim() !== '');
+  const [isCreating, setIsCreating] = useState(isResumingDraft);
 
   function selectCreatedCategory(categoryId: string) {
     onChange(categoryId);
@@ -42,11 +44,13 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps) {
   }
 
   function renderNewCategoryRow() {
-    if (isCreating) return <NewCategoryField onCreate={selectCreatedCategory} />;
     const label = t('categories.newCategory');
     if (hasReachedCategoryLimit(categories)) {
       const description = t('categories.limitReached', { maxCount: MAX_CATEGORY_COUNT });
       return <ListRow icon="information-circle-outline" label={label} description={description} />;
+    }
+    if (isCreating) {
+      return <NewCategoryField autoFocus={!isResumingDraft} onCreate={selectCreatedCategory} />;
     }
     return <ListRow icon="add" label={label} onPress={() => setIsCreating(true)} />;
   }

@@ -1,6 +1,7 @@
 import type { AppContext } from '../appContext';
 import { eraseStoredData } from '../backup/eraseStoredData';
 import { openCalendarOnDate } from '../calendarActions';
+import { setCategoryNameDraft } from '../categoryActions';
 import { showToast } from '../dataActions';
 import { selectLocalization } from '../selectors';
 import { updateLockState } from './lockActions';
@@ -16,6 +17,7 @@ export async function eraseAllData(app: AppContext): Promise<EraseResult> {
   const { backupStores, fileTransfer, notifier, widgetPublisher } = app.services;
   try {
     await eraseStoredData(app);
+    setCategoryNameDraft(app, '');
     fileTransfer.deleteCachedCopies();
     await notifier.cancelAll();
     await widgetPublisher.clearSnapshot();

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openCalendarOnDate } from '@/store/calendarActions';
+import { eraseAllData } from '@/store/lock/eraseActions';
 import { buildCategory, buildTask, TODAY, type DataOverrides } from '@test/builders';
 import { changeText, performAction, pressButton, pressControl, renderApp } from '@test/renderApp';
 
@@ -105,14 +106,63 @@ describe('Categories screen', () => {
 });
 
 describe('category picker', () => {
-  it('selects a category that is created in Quick Entry', async () => {
-    await renderApp();
+  async function openQuickEntryPicker() {
     await pressButton('Add tasks');
     await pressButton(/^Category:/);
+  }
+
+  async function typeNameInQuickEntry(name: string) {
+    const runtime = await renderApp();
+    await openQuickEntryPicker();
     await pressButton('New category');
-    await changeText('Category name', 'Garden');
+    await changeText('Category name', name);
+    return runtime;
+  }
+
+  it('selects a category that is created in Quick Entry', async () => {
+    await typeNameInQuickEntry('Garden');
     await pressButton('Add');
     expect(screen.getByRole('button', { name: 'Category: Garden' })).toBeOnTheScreen();
+  });
+
+  it('keeps a typed name when Quick Entry is closed and reopened', async () => {
+    await typeNameInQuickEntry('Gar');
+    await pressButton('Done');
+    await openQuickEntryPicker();
+    expect(screen.getByLabelText('Category name')).toHaveDisplayValue('Gar');
+  });
+
+  it('keeps a typed name when the picker is dismissed in Task Detail', async () => {
+    await renderApp({ data: { tasks: [buildTask({ title: 'Milk' })] } });
+    await pressButton(/^Milk/);
+    await pressButton(/^Category/);
+    await pressButton('New category');
+    await changeText('Category name', 'Gar');
+    await pressButton('Dismiss');
+    await pressButton(/^Category/);
+    expect(screen.getByLabelText('Category name')).toHaveDisplayValue('Gar');
+  });
+
+  it('does not focus a kept name', async () => {
+    await typeNameInQuickEntry('Gar');
+    await pressButton(/^Category:/);
+    await pressButton(/^Category:/);
+    expect(screen.getByLabelText('Category name')).toHaveProp('autoFocus', false);
+  });
+
+  it('clears the name when its category is created', async () => {
+    await typeNameInQuickEntry('Garden');
+    await pressButton('Add');
+    await pressButton(/^Category:/);
+    expect(screen.queryByLabelText('Category name')).toBeNull();
+  });
+
+  it('clears the name when all data is erased', async () => {
+    const { app } = await typeNameInQuickEntry('Gar');
+    await pressButton('Done');
+    await performAction(() => eraseAllData(app));
+    await openQuickEntryPicker();
+    expect(screen.queryByLabelText('Category name')).toBeNull();
   });
 
   it('clears the category in Task Detail with None', async () => {
