@@ -37,6 +37,7 @@ jest.mock('expo', () => {
     android: {
       AppSwitcherPrivacy: { setPreviewHidden: async () => {} },
       GlanceWidgets: { writeSnapshot: async (json: string) => mockWriteWidgetSnapshot(json) },
+      GoogleAccessToken: {},
     },
   });
   return {

@@ -34,7 +34,7 @@ const SHARED_MODULES = ['expo-background-task', 'expo-notifications', 'expo-secu
 
 const EXPECTED_MODULES = {
   apple: [...SHARED_MODULES, '@bacons/apple-targets', 'icloud-documents'],
-  android: [...SHARED_MODULES, 'app-switcher-privacy', 'glance-widgets'],
+  android: [...SHARED_MODULES, 'app-switcher-privacy', 'glance-widgets', 'google-access-token'],
 };
 
 function listAutolinkedModules(directory: string, platform: string): string[] {

@@ -5,6 +5,7 @@ export interface AccessTokenProvider {
   /** Shows the account and consent prompts. Resolves with false when the user cancels. */
   signIn(): Promise<boolean>;
   signOut(): Promise<void>;
+  /** Never shows a prompt. */
   getAccessToken(): Promise<string>;
   /** Discards `rejectedToken`, which Drive answered with 401, and obtains another. */
   refreshAccessToken(rejectedToken: string): Promise<string>;

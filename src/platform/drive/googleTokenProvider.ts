@@ -3,6 +3,7 @@ import { once, TimeoutError, withTimeout } from 'es-toolkit';
 
 import { BackupStoreError } from '@/services/backupStore';
 
+import type { GoogleAccessTokenModule } from '../../../modules/google-access-token';
 import type { AccessTokenProvider } from './accessTokenProvider';
 
 const DRIVE_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
@@ -20,7 +21,7 @@ const NETWORK_ERROR_CODES = [
 function isNetworkError(error: unknown): boolean {
   if (error instanceof TimeoutError) return true;
   if (!isErrorWithCode(error)) return false;
-  // On Android every failure of `getTokens` has the same code, so only the message differs.
+  // On Android every failure of a token request has the same code, so only the message differs.
   return NETWORK_ERROR_CODES.includes(error.code) || /network/i.test(error.message);
 }
 
@@ -29,8 +30,14 @@ function throwStoreError(cause: unknown): never {
   throw new BackupStoreError(failure, `Google Sign-In failed: ${String(cause)}`, { cause });
 }
 
-/** Android ignores `iosClientId`: it identifies the app by package name and signing certificate. */
-export function createGoogleTokenProvider(iosClientId: string | undefined): AccessTokenProvider {
+/**
+ * Android ignores `iosClientId`: it identifies the app by package name and signing certificate.
+ * `androidModule` is undefined on iOS.
+ */
+export function createGoogleTokenProvider(
+  iosClientId: string | undefined,
+  androidModule: GoogleAccessTokenModule | undefined,
+): AccessTokenProvider {
   // Deferred, so that the Google SDK stays unconfigured for a user who never chooses Drive.
   const configureSdk = once(() => GoogleSignin.configure({ scopes: [DRIVE_SCOPE], iosClientId }));
   let pendingToken: Promise<string> | null = null;
@@ -59,6 +66,8 @@ export function createGoogleTokenProvider(iosClientId: string | undefined): Acce
     // iOS has no current user until this call restores the session.
     const response = await GoogleSignin.signInSilently();
     if (response.type !== 'success') throw new Error(`No saved session: type=${response.type}`);
+    // On Android, `getTokens` opens the consent prompt when access was revoked.
+    if (androidModule) return androidModule.getAccessToken(response.data.user.email, DRIVE_SCOPE);
     const { accessToken } = await GoogleSignin.getTokens();
     return accessToken;
   }

@@ -1,5 +1,6 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 
+import type { GoogleAccessTokenModule } from '../../../../modules/google-access-token';
 import { createGoogleTokenProvider } from '../googleTokenProvider';
 
 jest.mock('@react-native-google-signin/google-signin', () => ({
@@ -10,14 +11,14 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
 const DRIVE_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 
 function buildSuccessResponse(scopes = ['email', DRIVE_SCOPE]) {
-  return { type: 'success', data: { scopes } };
+  return { type: 'success', data: { scopes, user: { email: 'user@example.com' } } };
 }
 
 function buildNativeError(code: string, message = 'Native error') {
   return Object.assign(new Error(message), { code });
 }
 
-function createProvider() {
+function createProvider(androidModule?: GoogleAccessTokenModule) {
   const sdk = Object.assign(GoogleSignin, {
     configure: jest.fn(),
     hasPlayServices: jest.fn().mockResolvedValue(true),
@@ -28,7 +29,7 @@ function createProvider() {
     getTokens: jest.fn().mockResolvedValue({ accessToken: 'token-1' }),
     clearCachedAccessToken: jest.fn().mockResolvedValue(null),
   });
-  return { sdk, provider: createGoogleTokenProvider('ios-client-id') };
+  return { sdk, provider: createGoogleTokenProvider('ios-client-id', androidModule) };
 }
 
 afterEach(() => jest.useRealTimers());
@@ -110,9 +111,7 @@ describe('getAccessToken', () => {
 
   it.each([
     ['7', 'NETWORK_ERROR', 'offline'],
-    ['getTokens', 'NetworkError', 'offline'],
     ['-5', 'The user canceled the sign in request.', 'offline'],
-    ['getTokens', 'BadAuthentication', 'signIn'],
     ['-10', 'invalid_grant', 'signIn'],
   ])('classifies code %s with message "%s" as %s', async (code, message, failure) => {
     const { sdk, provider } = createProvider();
@@ -138,6 +137,36 @@ describe('getAccessToken', () => {
     jest.advanceTimersByTime(30_000);
 
     await expect(token).rejects.toMatchObject({ failure: 'offline' });
+  });
+});
+
+describe('getAccessToken on Android', () => {
+  it('requests the Drive scope for the signed-in account', async () => {
+    const getAccessToken = jest.fn().mockResolvedValue('android-token');
+    const { provider } = createProvider({ getAccessToken });
+
+    expect(await provider.getAccessToken()).toBe('android-token');
+    expect(getAccessToken).toHaveBeenCalledWith('user@example.com', DRIVE_SCOPE);
+  });
+
+  it('never calls getTokens, which prompts after access is revoked', async () => {
+    const { sdk, provider } = createProvider({ getAccessToken: async () => 'android-token' });
+
+    await provider.getAccessToken();
+    await provider.refreshAccessToken('android-token');
+
+    expect(sdk.getTokens).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['java.io.IOException: NetworkError', 'offline'],
+    ['com.google.android.gms.auth.UserRecoverableAuthException: NeedRemoteConsent', 'signIn'],
+    ['com.google.android.gms.auth.GoogleAuthException: BadAuthentication', 'signIn'],
+  ])('classifies "%s" as %s', async (message, failure) => {
+    const error = buildNativeError('ERR_UNEXPECTED', message);
+    const { provider } = createProvider({ getAccessToken: () => Promise.reject(error) });
+
+    await expect(provider.getAccessToken()).rejects.toMatchObject({ failure });
   });
 });
 
