@@ -3,7 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { Sheet } from '@/components/sheet/Sheet';
 import { SheetHeader } from '@/components/sheet/SheetHeader';
-import { useAppState } from '@/hooks/useApp';
+import { useApp, useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
 import { getLocalTime, toLocalInstant } from '@/lib/dates/wallClock';
 import type { TimePickerProps } from '@/services/timePicker';
@@ -17,8 +17,9 @@ export function NativeTimePicker(props: TimePickerProps) {
 }
 
 function TimeDialog({ isOpen, value, onChange, onClose }: TimePickerProps) {
+  const { store } = useApp();
   const { uses24HourClock } = useLocalization();
-  // The dialog has its own window, which would stay above the lock screen.
+  // The dialog has its own window, which would stay above the lock screen. Unmounting dismisses it.
   const isLocked = useAppState((state) => state.lock.isLocked);
   if (!isOpen || isLocked) return null;
   return (
@@ -29,7 +30,8 @@ function TimeDialog({ isOpen, value, onChange, onClose }: TimePickerProps) {
       onValueChange={(_, instant) => {
         // Closing comes first, because a new `value` would open the dialog again.
         onClose();
-        onChange(getLocalTime(instant));
+        // The dismissal is asynchronous, so a result can still arrive after the lock.
+        if (!store.getState().lock.isLocked) onChange(getLocalTime(instant));
       }}
       onDismiss={onClose}
     />

@@ -11,3 +11,8 @@ export function selectAreTitlesHidden({ lock, data }: AppState): boolean {
   if (lock.passcodeStatus === 'off') return false;
   return !(lock.passcodeStatus === 'on' && data.settings.showTitlesWhenLocked);
 }
+
+/** Until the app is active, `isLocked` does not yet reflect the time spent in the background. */
+export function selectIsActiveAndUnlocked({ lifecycleStatus, lock }: AppState): boolean {
+  return lifecycleStatus === 'active' && !lock.isLocked;
+}

@@ -10,6 +10,7 @@ import type { ReminderResponse } from '@/services/notifier';
 import { consumeReloadDate } from '@/storage/reloadDate';
 import type { AppContext } from '@/store/appContext';
 import { openCalendarOnDate } from '@/store/calendarActions';
+import { selectIsActiveAndUnlocked } from '@/store/selectors';
 import { setItemDone } from '@/store/taskActions';
 
 import { startSubscriber, type Subscriber } from './subscriber';
@@ -31,14 +32,13 @@ export function startResponseSubscriber(app: AppContext): Subscriber {
 
   // Each request is dequeued before its action runs, because the action calls this function again.
   function applyPendingRequests(): void {
-    const { loadStatus, pendingReplacementCount, lifecycleStatus, lock } = app.store.getState();
+    const { loadStatus, pendingReplacementCount } = app.store.getState();
     if (loadStatus !== 'ready') return;
     if (pendingReplacementCount === 0) {
       for (const target of pendingDoneTargets.splice(0)) markTargetDone(app, target);
     }
 
-    // Until the app is active, `isLocked` does not yet reflect the time spent in the background.
-    if (pendingDate === null || lifecycleStatus !== 'active' || lock.isLocked) return;
+    if (pendingDate === null || !selectIsActiveAndUnlocked(app.store.getState())) return;
     const date = pendingDate;
     pendingDate = null;
     openCalendarOnDate(app, date);

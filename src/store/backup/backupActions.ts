@@ -137,12 +137,34 @@ export function disableDailyBackup(app: AppContext): void {
   updateBackupState(app, { lastFailure: null });
 }
 
+/** Returns the function that unsubscribes. */
+function deleteCopiesOnLock({ services, store }: AppContext): () => void {
+  return store.subscribe(({ lock }, previous) => {
+    if (!lock.isLocked || previous.lock.isLocked) return;
+    try {
+      services.fileTransfer.deleteCachedCopies();
+    } catch (error) {
+      // A throw would keep the store's later listeners from showing the lock screen.
+      console.error('deleteCachedCopies failed: isLocked=true', error);
+    }
+  });
+}
+
 /** Opens the share sheet. It does not report a cancellation, so `lastBackupAt` is not set. */
-export function saveBackupFile({ services, store }: AppContext): Promise<BackupResult> {
+export function saveBackupFile(app: AppContext): Promise<BackupResult> {
+  const { services, store } = app;
   return catchFailure('fileTransfer', async () => {
     const now = services.clock.getNow();
     const json = await serializeBackup(store.getState().data, now.toISOString());
-    await services.fileTransfer.saveFile(`jotday-backup-${getLocalDate(now)}.json`, json);
+    if (store.getState().lock.isLocked) return CANCELLED;
+
+    // An open share sheet stays above the lock screen, where anyone could send the file.
+    const unsubscribe = deleteCopiesOnLock(app);
+    try {
+      await services.fileTransfer.saveFile(`jotday-backup-${getLocalDate(now)}.json`, json);
+    } finally {
+      unsubscribe();
+    }
     return SUCCEEDED;
   });
 }

@@ -10,6 +10,7 @@ import type { PreRestoreCopy } from '@/storage/commits';
 
 import type { AppContext } from '../appContext';
 import type { AppState } from '../appState';
+import { waitUntilUnlocked } from '../lock/lockActions';
 import { CANCELLED, catchFailure, SUCCEEDED, type BackupResult } from './backupResult';
 import { selectIsUneditedRestore } from './backupState';
 import { runAuthorized } from './cloudBackups';
@@ -35,9 +36,10 @@ export function readCloudBackup(
   });
 }
 
-export function pickBackupFile({ services }: AppContext): Promise<BackupResult<PickedFile>> {
+/** The picker stays above the lock screen, so its result is withheld until the unlock. */
+export function pickBackupFile(app: AppContext): Promise<BackupResult<PickedFile>> {
   return catchFailure<PickedFile>('fileTransfer', async () => {
-    const file = await services.fileTransfer.pickFile();
+    const file = await app.services.fileTransfer.pickFile().finally(() => waitUntilUnlocked(app));
     return file ? { status: 'succeeded', value: file } : CANCELLED;
   });
 }

@@ -1,4 +1,5 @@
 import type { AppContext } from '../appContext';
+import { selectIsActiveAndUnlocked } from '../selectors';
 import type { LockState } from './lockState';
 
 export function updateLockState({ store }: AppContext, changes: Partial<LockState>): void {
@@ -12,4 +13,16 @@ export function lockApp(app: AppContext): void {
 
 export function unlockApp(app: AppContext): void {
   updateLockState(app, { isLocked: false, isContentMounted: true });
+}
+
+/** Resolves when the app is active and unlocked, which can be at once. */
+export function waitUntilUnlocked({ store }: AppContext): Promise<void> {
+  if (selectIsActiveAndUnlocked(store.getState())) return Promise.resolve();
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe((state) => {
+      if (!selectIsActiveAndUnlocked(state)) return;
+      unsubscribe();
+      resolve();
+    });
+  });
 }
