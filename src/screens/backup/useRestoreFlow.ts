@@ -59,10 +59,11 @@ export function useRestoreFlow(onRestored?: () => void) {
     setStep({ ...confirmation, fraction: null });
   }
 
-  async function startReading(
+  // React Compiler skips a hook in which a function declaration refers to itself, as a retry does.
+  const startReading = async (
     readBackup: (onProgress: ProgressListener) => Promise<BackupResult<ParsedBackup>>,
     target?: BackupTarget,
-  ) {
+  ) => {
     readIdRef.current += 1;
     const readId = readIdRef.current;
     const showProgress = (fraction: number) => {
@@ -76,20 +77,20 @@ export function useRestoreFlow(onRestored?: () => void) {
     if (result.status === 'succeeded') showConfirmation(result.value);
     else if (result.status === 'cancelled') setStep(null);
     else setStep({ name: 'failed', failure: result.failure, target, onRetry });
-  }
+  };
 
   function restoreFromCloud(target: BackupTarget, backup: StoredBackup) {
     void startReading((onProgress) => readCloudBackup(app, target, backup, onProgress), target);
   }
 
-  async function restoreFromFile() {
+  const restoreFromFile = async () => {
     const result = await pickBackupFile(app);
     if (result.status === 'succeeded') {
       await startReading((onProgress) => readBackupFile(app, result.value, onProgress));
     } else if (result.status === 'failed') {
       setStep({ name: 'failed', failure: result.failure, onRetry: () => void restoreFromFile() });
     }
-  }
+  };
 
   function closeSheet() {
     // A commit cannot be cancelled, and it would discard an edit made while it runs.
