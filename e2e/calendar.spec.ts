@@ -29,6 +29,32 @@ test('a horizontal swipe pages the month', async ({ page }) => {
   await expect(page.getByTestId('day-cell-2027-12-04')).toBeInViewport({ ratio: 0.9 });
 });
 
+test('the adjacent month is mounted before a swipe', async ({ page }) => {
+  await openPreview(page);
+
+  await expect(page.getByLabel(/December 4, 2027/)).toBeAttached();
+  await expect(page.getByLabel(/December 4, 2027/)).not.toBeInViewport();
+});
+
+test('four swipes in a row page four months', async ({ page }) => {
+  await openPreview(page);
+
+  for (const month of ['December 2027', 'January 2028', 'February 2028', 'March 2028']) {
+    await dragByOffset(page.getByTestId('month-grid'), { x: -250 });
+    await getButton(page, month).waitFor();
+  }
+
+  await expect(page.getByTestId('day-cell-2028-03-04')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a short drag returns to the current month', async ({ page }) => {
+  await openPreview(page);
+
+  await dragByOffset(page.getByTestId('month-grid'), { x: -20 });
+
+  await expect(page.getByTestId('day-cell-2027-11-07')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('Today returns to the current month after a swipe', async ({ page }) => {
   await openPreview(page);
   await dragByOffset(page.getByTestId('month-grid'), { x: -150 });

@@ -1,10 +1,9 @@
-import { uniq } from 'es-toolkit';
-import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { uniqBy } from 'es-toolkit';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
-  useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -19,65 +18,94 @@ const ACTIVATION_DISTANCE = 12;
 const PROJECTION_SECONDS = 0.15;
 /** The fraction of the width that a swipe must cover to change the page. */
 const PAGE_THRESHOLD = 0.2;
+/** Outlasts the opening of a sheet, so that mounting the adjacent pages drops none of its frames. */
+const PRELOAD_DELAY_MS = 400;
+const MAX_PAGE_COUNT = 3;
 
 interface PagerProps {
   index: number;
   minIndex: number;
   maxIndex: number;
   onChange: (index: number) => void;
-  renderPage: (index: number) => ReactNode;
+  renderPage: (index: number, isCurrent: boolean) => ReactNode;
 }
 
-/** Fills its parent with pages that follow a horizontal drag. At rest, only one page is mounted. */
+/** A page that shares its key with a mounted page updates those views instead of creating its own. */
+function getPageKey(pageIndex: number): number {
+  return pageIndex % MAX_PAGE_COUNT;
+}
+
+function listPageIndexes(currentIndex: number, centerIndex: number | null): number[] {
+  if (centerIndex === null) return [currentIndex];
+  const pageIndexes = [currentIndex, centerIndex - 1, centerIndex, centerIndex + 1];
+  // Ordered by key, so that React never moves a mounted page.
+  return uniqBy(pageIndexes, getPageKey).sort(
+    (first, second) => getPageKey(first) - getPageKey(second),
+  );
+}
+
+/**
+ * Fills its parent with pages that follow a horizontal drag. It mounts the current page first and
+ * the adjacent pages once it is at rest, so that a swipe has nothing left to render.
+ */
 export function Pager({ index, minIndex, maxIndex, onChange, renderPage }: PagerProps) {
-  const width = useSharedValue(1);
+  // Until the first layout, the window's width keeps the adjacent pages out of view.
+  const width = useSharedValue(useWindowDimensions().width);
   const startPosition = useSharedValue(0);
   /** The fractional page index during a swipe; null at rest. */
   const position = useSharedValue<number | null>(null);
-  /** The first of the two pages that a swipe exposes; null at rest. */
-  const [leftIndex, setLeftIndex] = useState<number | null>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
+  /** The page whose adjacent pages are mounted. */
+  const [centerIndex, setCenterIndex] = useState<number | null>(null);
 
-  useAnimatedReaction(
-    () => {
-      const currentPosition = position.get();
-      // An integer exposes no second page. It is also the last frame of a swipe, which this
-      // reaction sees after the animation's callback has run.
-      const isBetweenPages = currentPosition !== null && !Number.isInteger(currentPosition);
-      return isBetweenPages ? Math.floor(currentPosition) : null;
-    },
-    (exposedIndex, previousIndex) => {
-      if (exposedIndex !== null && exposedIndex !== previousIndex)
-        scheduleOnRN(setLeftIndex, exposedIndex);
-    },
-  );
-
-  // Cleared only after React has committed the new `index`, so the old page never shows again.
   useEffect(() => {
-    if (leftIndex === null) position.set(null);
-  }, [leftIndex, index, position]);
+    if (isSwiping) return;
+    // Cleared only after React has committed the new `index`, so the old page never shows again.
+    position.set(null);
+    const preloadPages = () => startTransition(() => setCenterIndex(index));
+    const timeoutId = setTimeout(preloadPages, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isSwiping, index, position]);
+
+  function handleSwipeStart(startIndex: number) {
+    setIsSwiping(true);
+    setCenterIndex(startIndex);
+  }
+
+  /** Limits a swipe to the pages that are mounted and exist. */
+  function clampPosition(value: number): number {
+    'worklet';
+    const startIndex = Math.round(startPosition.get());
+    return clamp(value, Math.max(minIndex, startIndex - 1), Math.min(maxIndex, startIndex + 1));
+  }
 
   const pan = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-2 * ACTIVATION_DISTANCE, 2 * ACTIVATION_DISTANCE])
-    .onStart(() => startPosition.set(position.get() ?? index))
+    .onStart(() => {
+      startPosition.set(position.get() ?? index);
+      scheduleOnRN(handleSwipeStart, Math.round(startPosition.get()));
+    })
     .onUpdate(({ translationX }) => {
-      position.set(clamp(startPosition.get() - translationX / width.get(), minIndex, maxIndex));
+      position.set(clampPosition(startPosition.get() - translationX / width.get()));
     })
     .onEnd(({ translationX, velocityX }) => {
       const distance = -(translationX + velocityX * PROJECTION_SECONDS) / width.get();
       const step = Math.abs(distance) > PAGE_THRESHOLD ? Math.sign(distance) : 0;
-      const targetIndex = clamp(Math.round(startPosition.get()) + step, minIndex, maxIndex);
+      const targetIndex = clampPosition(Math.round(startPosition.get()) + step);
       if (targetIndex !== index) scheduleOnRN(onChange, targetIndex);
-      if (position.get() === null) return;
+      // A flick can end before its first update.
+      position.set(position.get() ?? startPosition.get());
       position.set(
         withTiming(targetIndex, SETTLE_ANIMATION, (isFinished) => {
-          if (isFinished) scheduleOnRN(setLeftIndex, null);
+          if (isFinished) scheduleOnRN(setIsSwiping, false);
         }),
       );
     });
 
-  const keyOffset = useKeyOffset(index, leftIndex === null);
-  const pageIndexes = leftIndex === null ? [index] : uniq([leftIndex, leftIndex + 1, index]);
+  const pageIndexes = listPageIndexes(index, centerIndex).filter(
+    (pageIndex) => pageIndex >= minIndex && pageIndex <= maxIndex,
+  );
 
   return (
     <GestureDetector gesture={pan}>
@@ -88,32 +116,18 @@ export function Pager({ index, minIndex, maxIndex, onChange, renderPage }: Pager
       >
         {pageIndexes.map((pageIndex) => (
           <Page
-            key={pageIndex - keyOffset}
+            key={getPageKey(pageIndex)}
             pageIndex={pageIndex}
             currentIndex={index}
             position={position}
             width={width}
           >
-            {renderPage(pageIndex)}
+            {renderPage(pageIndex, pageIndex === index)}
           </Page>
         ))}
       </View>
     </GestureDetector>
   );
-}
-
-/**
- * Sums the changes of `index` at rest. Subtracted from a page's key, it makes such a change update
- * the mounted page instead of creating about 200 views, which saves a fifth of the time.
- */
-function useKeyOffset(index: number, isAtRest: boolean): number {
-  const [previousIndex, setPreviousIndex] = useState(index);
-  const [keyOffset, setKeyOffset] = useState(0);
-  if (index !== previousIndex) {
-    setPreviousIndex(index);
-    if (isAtRest) setKeyOffset(keyOffset + index - previousIndex);
-  }
-  return keyOffset;
 }
 
 interface PageProps {

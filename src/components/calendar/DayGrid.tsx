@@ -10,7 +10,8 @@ import { parseIsoDate, type IsoDate } from '@/lib/dates/isoDate';
 import { listChecklistItems } from '@/lib/tasks/checklist';
 import { createStylesHook } from '@/theme/theme';
 
-import { DAY_CELL_HEIGHT, DayCell, TITLE_CHIP_HEIGHT } from './DayCell';
+import { DAY_CELL_HEIGHT, DayCell } from './DayCell';
+import { TITLE_CHIP_HEIGHT } from './DayCellContent';
 
 /** The part of a large cell that the number and the dots take. */
 const LARGE_CELL_HEADER_HEIGHT = 48;
@@ -18,11 +19,12 @@ const LARGE_CELL_HEADER_HEIGHT = 48;
 interface DayGridProps {
   rows: readonly GridRow[];
   rowHeight: number;
+  isReachable: boolean;
   selectedDate: IsoDate;
   onSelect: (date: IsoDate) => void;
 }
 
-export function DayGrid({ rows, rowHeight, selectedDate, onSelect }: DayGridProps) {
+export function DayGrid({ rows, rowHeight, isReachable, selectedDate, onSelect }: DayGridProps) {
   const styles = useStyles();
   const today = useAppState((state) => state.today);
   const data = useAppState((state) => state.data);
@@ -49,6 +51,7 @@ export function DayGrid({ rows, rowHeight, selectedDate, onSelect }: DayGridProp
             holidayNames={holidays[date]}
             isToday={date === today}
             isSelected={date === selectedDate}
+            isReachable={isReachable}
             size={size}
             lineCount={lineCount}
             categoriesById={categoriesById}

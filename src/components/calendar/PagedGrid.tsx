@@ -30,8 +30,13 @@ export function PagedGrid({ visibleDate, onVisibleDateChange, ...gridProps }: Pa
       minIndex={getPageIndex(unit, MIN_DATE, weekStart)}
       maxIndex={getPageIndex(unit, MAX_DATE, weekStart)}
       onChange={(pageIndex) => onVisibleDateChange(getPageDate(unit, pageIndex, weekStart))}
-      renderPage={(pageIndex) => (
-        <GridPage {...gridProps} pageIndex={pageIndex} weekStart={weekStart} />
+      renderPage={(pageIndex, isCurrent) => (
+        <GridPage
+          {...gridProps}
+          pageIndex={pageIndex}
+          isCurrent={isCurrent}
+          weekStart={weekStart}
+        />
       )}
     />
   );
@@ -39,12 +44,14 @@ export function PagedGrid({ visibleDate, onVisibleDateChange, ...gridProps }: Pa
 
 interface GridPageProps extends GridProps {
   pageIndex: number;
+  isCurrent: boolean;
   weekStart: WeekStart;
 }
 
 function GridPage({
   unit,
   pageIndex,
+  isCurrent,
   weekStart,
   getRowHeight,
   selectedDate,
@@ -56,6 +63,7 @@ function GridPage({
   return (
     <DayGrid
       rows={rows}
+      isReachable={isCurrent}
       rowHeight={getRowHeight(rows.length)}
       selectedDate={selectedDate}
       onSelect={onSelect}

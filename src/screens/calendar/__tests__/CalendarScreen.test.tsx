@@ -46,6 +46,14 @@ describe('grid', () => {
     ]);
   });
 
+  it('hides a preloaded month from screen readers', async () => {
+    await renderApp();
+
+    await screen.findByLabelText(/February 3, 2027/, { includeHiddenElements: true });
+
+    expect(screen.queryByLabelText(/February 3, 2027/)).toBeNull();
+  });
+
   it('keeps the selected date when another month is shown', async () => {
     await renderTasks('Milk');
 
