@@ -1,32 +1,36 @@
 import { compact, groupBy, partition, union } from 'es-toolkit';
 
 import { getMonth, type IsoDate } from '@/lib/dates/isoDate';
-import type { MonthPartition, Series, Task } from '@/lib/model/types';
+import type { Task } from '@/lib/model/types';
 import type { ChecklistData } from '@/lib/tasks/checklist';
 
-import { getPartitionIndex } from './searchIndex';
-import { containsAllTerms, type SearchTerms } from './searchTerms';
-import { findMatchingOccurrence, matchesEditedText } from './seriesSearch';
+import { getPartitionIndexer, type PartitionIndex } from './searchIndex';
+import { containsAllTerms, containsAnyTerm, type SearchTerms } from './searchTerms';
+import { findMatchingOccurrence } from './seriesSearch';
 
-function compareDates(first: Task, second: Task): number {
-  if (first.date === second.date) return 0;
-  return first.date < second.date ? -1 : 1;
+/** Keeps the order within a date. On Hermes, grouping is several times as fast as a sort. */
+function orderByDate(items: readonly Task[], direction: 'ascending' | 'descending'): Task[] {
+  const itemsByDate = groupBy(items, (item) => item.date);
+  const dates = Object.keys(itemsByDate).sort();
+  if (direction === 'descending') dates.reverse();
+  return dates.flatMap((date) => itemsByDate[date] ?? []);
 }
 
+/** A task matches when it contains every term, and at least one of them in its own text. */
 function searchPartition(
-  monthPartition: MonthPartition,
+  { tasks, fullTexts, ownTexts }: PartitionIndex,
   terms: SearchTerms,
-  shouldListOccurrence: (occurrence: Task) => boolean,
 ): Task[] {
-  const { tasks, searchTexts, seriesIds } = getPartitionIndex(monthPartition);
   // The first term is tested inline: on Hermes, a call per task adds half to the time of a search.
   const [firstTerm = '', ...otherTerms] = terms;
-  return tasks.filter((task, index) => {
-    const text = searchTexts[index] ?? '';
+  if (otherTerms.length === 0)
+    return tasks.filter((_, index) => ownTexts[index]?.includes(firstTerm));
+  return tasks.filter((_, index) => {
+    const fullText = fullTexts[index] ?? '';
     return (
-      text.includes(firstTerm) &&
-      (otherTerms.length === 0 || containsAllTerms(text, otherTerms)) &&
-      (seriesIds[index] === null || shouldListOccurrence(task))
+      fullText.includes(firstTerm) &&
+      containsAllTerms(fullText, otherTerms) &&
+      containsAnyTerm(ownTexts[index] ?? '', terms)
     );
   });
 }
@@ -48,21 +52,16 @@ export function* searchTasks(
     data.series.map((series) => findMatchingOccurrence(series, data.tasks, terms, today)),
   );
   const seriesItemsByMonth = groupBy(seriesItems, (item) => getMonth(item.date));
-  const seriesById = new Map<string | null, Series>(
-    data.series.map((series) => [series.id, series]),
-  );
-  const shouldListOccurrence = (occurrence: Task) =>
-    matchesEditedText(occurrence, seriesById.get(occurrence.seriesId), terms) &&
-    !seriesItems.includes(occurrence);
+  const getPartitionIndex = getPartitionIndexer(data.series);
 
   const months = union(Object.keys(data.tasks), Object.keys(seriesItemsByMonth)).sort().reverse();
   const monthMatches: Task[][] = [];
   for (const month of months) {
-    const storedMatches = searchPartition(data.tasks[month] ?? {}, terms, shouldListOccurrence);
+    const storedMatches = searchPartition(getPartitionIndex(data.tasks[month] ?? {}), terms);
     const seriesMatches = seriesItemsByMonth[month];
     monthMatches.push(
       seriesMatches
-        ? seriesMatches.concat(storedMatches).sort((first, second) => compareDates(second, first))
+        ? orderByDate(union(seriesMatches, storedMatches), 'descending')
         : storedMatches,
     );
     yield;
@@ -72,7 +71,8 @@ export function* searchTasks(
   const recentMonthCount = months.filter((month) => month >= getMonth(today)).length;
   const recentMatches = monthMatches.slice(0, recentMonthCount).flat();
   const [upcomingMatches, pastMatches] = partition(recentMatches, (item) => item.date >= today);
-  return upcomingMatches
-    .sort(compareDates)
-    .concat(pastMatches, ...monthMatches.slice(recentMonthCount));
+  return orderByDate(upcomingMatches, 'ascending').concat(
+    pastMatches,
+    ...monthMatches.slice(recentMonthCount),
+  );
 }

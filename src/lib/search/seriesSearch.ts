@@ -5,7 +5,7 @@ import { createComputedOccurrence } from '@/lib/tasks/checklist';
 import { listTasksOnDate } from '@/lib/tasks/taskIndex';
 
 import { getSeriesSearchText, toSearchText } from './searchIndex';
-import { containsAllTerms, containsAnyTerm, type SearchTerms } from './searchTerms';
+import { containsAllTerms, type SearchTerms } from './searchTerms';
 
 /** Yields the dates from `today` on in ascending order, then the earlier ones in descending order. */
 function* iterateOccurrenceDates(series: Series, today: IsoDate): Generator<IsoDate> {
@@ -38,15 +38,4 @@ export function findMatchingOccurrence(
     if (containsAllTerms(toSearchText(stored), terms)) return stored;
   }
   return null;
-}
-
-/** True when a term is in a text field where `occurrence` differs from `series`. */
-export function matchesEditedText(
-  occurrence: Task,
-  series: Series | undefined,
-  terms: SearchTerms,
-): boolean {
-  const title = occurrence.title === series?.title ? '' : occurrence.title;
-  const note = occurrence.note === series?.note ? '' : occurrence.note;
-  return containsAnyTerm(toSearchText({ title, note }), terms);
 }

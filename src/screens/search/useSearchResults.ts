@@ -20,7 +20,7 @@ export function useSearchResults(query: string): SearchResults {
   const [results, setResults] = useState<SearchResults>({ query: '', terms: [], items: [] });
   const terms = parseSearchTerms(query);
 
-  useEffect(() => runInTimeSlices(buildSearchIndex(data.tasks)), [data.tasks]);
+  useEffect(() => runInTimeSlices(buildSearchIndex(data)), [data]);
 
   useEffect(() => {
     return runInTimeSlices(searchTasks(data, terms, today), (items) =>

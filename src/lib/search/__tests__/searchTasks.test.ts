@@ -131,6 +131,23 @@ describe('searchTasks with a weekly series', () => {
     expect(listResults(data, 'run')).toEqual(['2027-01-12 Run']);
   });
 
+  it('lists a stored occurrence with one term in its edited note and one in its title', () => {
+    const data = buildDataWithOccurrence({ date: '2027-01-05', note: 'Rain' });
+    expect(listResults(data, 'run rain')).toEqual(['2027-01-05 Run']);
+  });
+
+  it('omits a stored occurrence with every term in its unedited title', () => {
+    const data = buildDataWithOccurrence({ date: '2027-01-05', note: 'Snow' });
+    expect(listResults(data, 'ru un')).toEqual(['2027-01-12 Run']);
+  });
+
+  it('lists a stored occurrence whose series was renamed after an earlier search', () => {
+    const data = buildDataWithOccurrence({ date: '2027-01-05' });
+    listResults(data, 'run');
+    const renamedData = { ...data, series: [{ ...series, title: 'Swim' }] };
+    expect(listResults(renamedData, 'run')).toEqual(['2027-01-05 Run']);
+  });
+
   it('lists an edited next occurrence once', () => {
     const data = buildDataWithOccurrence({ date: '2027-01-12', title: 'Long run' });
     expect(listResults(data, 'run')).toEqual(['2027-01-12 Long run']);
