@@ -12,8 +12,8 @@ import type { WriteBuffer } from './writeBuffer';
 /** In UTF-16 code units. */
 const LENGTH_PER_PROGRESS_REPORT = 1024 * 1024;
 
-function getPartitions({ tasks, ...otherPartitions }: AppData): Map<string, unknown> {
-  return new Map<string, unknown>([...Object.entries(otherPartitions), ...Object.entries(tasks)]);
+function getPartitions({ tasks, ...otherPartitions }: AppData): Record<string, unknown> {
+  return { ...otherPartitions, ...tasks };
 }
 
 /** Rejects when a partition is missing or damaged. Records are not validated: that is too slow. */
@@ -64,15 +64,15 @@ export async function writePartitions(
   const basePartitions = base && getPartitions(base.data);
   const manifest: Record<string, PartitionEntry> = {};
   const changedNames: string[] = [];
-  for (const [name, partition] of partitions) {
+  for (const name of Object.keys(partitions)) {
     const baseEntry = base?.manifest[name];
-    if (baseEntry && basePartitions?.get(name) === partition) manifest[name] = baseEntry;
+    if (baseEntry && basePartitions?.[name] === partitions[name]) manifest[name] = baseEntry;
     else changedNames.push(name);
   }
 
   let unreportedLength = 0;
   for (const [nameIndex, name] of changedNames.entries()) {
-    const text = JSON.stringify(partitions.get(name));
+    const text = JSON.stringify(partitions[name]);
     const chunks = splitIntoChunks(text);
     for (const [chunkIndex, chunk] of chunks.entries()) {
       await buffer.addValue(getChunkKey(generation, name, revision, chunkIndex), chunk);

@@ -1,6 +1,9 @@
-import { difference } from 'es-toolkit';
+import { difference, memoize } from 'es-toolkit';
 
-import { getLocalDate } from '@/lib/dates/wallClock';
+import type { Localization } from '@/i18n/localization';
+import type { IsoDate } from '@/lib/dates/isoDate';
+import { getLocalDate, type ClockTime } from '@/lib/dates/wallClock';
+import { memoizeByReference } from '@/lib/memoizeByReference';
 import { listNearestReminders, type Reminder } from '@/lib/reminders/nearestReminders';
 import { createReminderId, showsTaskTitle, type ReminderContent } from '@/lib/reminders/reminderId';
 import { getItemKey } from '@/lib/tasks/checklist';
@@ -11,14 +14,32 @@ import { selectAreTitlesHidden, selectLocalization } from '@/store/selectors';
 
 import { startSubscriber, type Subscriber } from './subscriber';
 
+interface ReminderTimes {
+  date: IsoDate;
+  time: ClockTime | null;
+  fireDate: IsoDate;
+}
+
+/** Cached, because every edit needs the bodies of 60 reminders. */
+const getBodyFormatter = memoizeByReference(({ t, formatRelativeDate, formatTime }: Localization) =>
+  memoize(
+    ({ date, time, fireDate }: ReminderTimes) => {
+      const dateText = formatRelativeDate(date, fireDate);
+      if (time === null) return dateText;
+      return t('common.dateAtTime', { date: dateText, time: formatTime(time) });
+    },
+    { getCacheKey: ({ date, time, fireDate }) => `${date}/${time}/${fireDate}` },
+  ),
+);
+
 function buildContent(state: AppState, { item, fireAt }: Reminder): ReminderContent {
-  const { t, formatRelativeDate, formatTime } = selectLocalization(state);
+  const localization = selectLocalization(state);
   const isTitleHidden = selectAreTitlesHidden(state);
-  const date = formatRelativeDate(item.date, getLocalDate(fireAt));
+  const formatBody = getBodyFormatter(localization);
   return {
     fireAt,
-    title: isTitleHidden ? t('reminders.hiddenTitle') : item.title,
-    body: item.time === null ? date : t('common.dateAtTime', { date, time: formatTime(item.time) }),
+    title: isTitleHidden ? localization.t('reminders.hiddenTitle') : item.title,
+    body: formatBody({ date: item.date, time: item.time, fireDate: getLocalDate(fireAt) }),
     target: { date: item.date, itemKey: getItemKey(item) },
     isTitleHidden,
   };

@@ -8,7 +8,7 @@ import { getPartitionIndexer, type PartitionIndex } from './searchIndex';
 import { containsAllTerms, containsAnyTerm, type SearchTerms } from './searchTerms';
 import { findMatchingOccurrence } from './seriesSearch';
 
-/** Keeps the order within a date. On Hermes, grouping is several times as fast as a sort. */
+/** Keeps the order within a date. On Hermes, grouping is faster than a sort. */
 function orderByDate(items: readonly Task[], direction: 'ascending' | 'descending'): Task[] {
   const itemsByDate = groupBy(items, (item) => item.date);
   const dates = Object.keys(itemsByDate).sort();
