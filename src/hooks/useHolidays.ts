@@ -11,17 +11,18 @@ function selectHolidayCountry({ data }: AppState): string {
   return data.settings.holidaysOn ? data.settings.country : '';
 }
 
-/** Returns the holiday names of `years` in the app's language, and caches those years. */
+/** Returns the holiday names of `years` in the app's language. */
 export function useHolidays(years: readonly number[]): HolidayNamesByDate {
-  const app = useApp();
   const country = useAppState(selectHolidayCountry);
   const language = useAppState((state) => selectLocalization(state).language);
-
-  // The effect depends on this string because `years` may be a new array on every render.
-  const yearsKey = years.join();
-  useEffect(() => {
-    for (const year of yearsKey.split(',')) void cacheHolidays(app, country, Number(year));
-  }, [app, country, yearsKey]);
-
   return getHolidayNamesByDate({ country, years, language });
+}
+
+/** Copies the holidays of `year` to the cache in storage. */
+export function useHolidayCaching(year: number): void {
+  const app = useApp();
+  const country = useAppState(selectHolidayCountry);
+  useEffect(() => {
+    void cacheHolidays(app, country, year);
+  }, [app, country, year]);
 }

@@ -5,7 +5,7 @@ import type { AppContext } from './appContext';
 
 /**
  * Copies the bundled rows of `country` and `year` to the cache, unless they are already there.
- * It never rejects: the calendar draws the bundled rows, and the next view repeats a failed copy.
+ * It never rejects: the calendar draws the bundled rows, and the next call repeats a failed copy.
  */
 export async function cacheHolidays(
   { store, services }: AppContext,

@@ -1,7 +1,8 @@
 import { useAppState } from '@/hooks/useApp';
+import { useHolidayCaching } from '@/hooks/useHolidays';
 import { getWeekRow, listMonthRows } from '@/lib/calendar/gridLayout';
 import { getPageDate, getPageIndex, type PageUnit } from '@/lib/calendar/pagination';
-import { getMonth, MAX_DATE, MIN_DATE, type IsoDate } from '@/lib/dates/isoDate';
+import { getMonth, MAX_DATE, MIN_DATE, parseIsoDate, type IsoDate } from '@/lib/dates/isoDate';
 import type { WeekStart } from '@/lib/settings/settings';
 
 import { Pager } from '../Pager';
@@ -24,6 +25,7 @@ interface PagedGridProps extends GridProps {
 export function PagedGrid({ visibleDate, onVisibleDateChange, ...gridProps }: PagedGridProps) {
   const { unit } = gridProps;
   const weekStart = useAppState((state) => state.data.settings.weekStart);
+  useHolidayCaching(parseIsoDate(visibleDate).year);
   return (
     <Pager
       index={getPageIndex(unit, visibleDate, weekStart)}
