@@ -21,11 +21,12 @@ div:has(> input[role='switch']) {
   width: 51px !important;
   height: 31px !important;
 }
-div:has(> input[role='switch']) > :nth-child(1) {
+/* Track and thumb. A selector such as `div:has(…) > *` would restyle the page on every insertion. */
+div:has(+ div + input[role='switch']) {
   height: 100% !important;
   border-radius: 16px !important;
 }
-div:has(> input[role='switch']) > :nth-child(2) {
+div:has(+ input[role='switch']) {
   top: 2px;
   left: 2px !important;
   width: 27px !important;
@@ -34,7 +35,7 @@ div:has(> input[role='switch']) > :nth-child(2) {
   background: white !important;
   box-shadow: 0 1px 3px rgb(0 0 0 / 25%) !important;
 }
-div:has(> input[role='switch']:checked) > :nth-child(2) {
+div:has(+ input[role='switch']:checked) {
   left: 22px !important;
 }
 div:has(> input[role='switch']:disabled) {
