@@ -105,6 +105,8 @@ module.exports = defineConfig([
     rules: {
       // Metro evaluates a module at its first require(), which is how data loads on first use.
       '@typescript-eslint/no-require-imports': 'off',
+      // Reports syntax that makes React Compiler skip a component or hook.
+      'react-hooks/todo': 'error',
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'no-restricted-properties': ['error', ...HERMES_MISSING_PROPERTIES],
       'no-restricted-syntax': [
