@@ -44,7 +44,9 @@ export function undoChange(
   if (!currentItem) return removeComputedOccurrence(revertIn(current), item);
   if (currentItem === afterItem || currentItem.id === item.id) return revertIn(current);
 
-  const reverted = revertIn(changeTasks(current, { remove: [currentItem] }));
+  // Takes the later edit out first. Unchecking drops a stored occurrence, which is not a delete.
+  const put = isComputedOccurrence(afterItem) ? [] : [afterItem];
+  const reverted = revertIn(changeTasks(current, { remove: [currentItem], put }));
   const restoredItem = findSameItem(reverted, item);
   // Its series was deleted or ended since, so `currentItem` is the only copy.
   if (!restoredItem) return revertIn(current);

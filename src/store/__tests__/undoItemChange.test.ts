@@ -152,3 +152,30 @@ describe('undoing a Task Detail save keeps one item, with a check made since,', 
     expect(listWeekRows()).toEqual(['01-11 Milk (done) (plain)']);
   });
 });
+
+describe('undoing a Task Detail save of a done item that was unchecked since', () => {
+  it('restores a plain task that was given a repeat', async () => {
+    const tasks = [buildTask({ title: 'Milk', done: true })];
+    const { app, getItem, saveTodayItem, listWeekRows } = await launchWithData({ tasks });
+    saveTodayItem({ date: TOMORROW, recurrence: createRecurrence('weekly', null) }, 'occurrence');
+    setItemDone(app, getItem(TOMORROW), false);
+
+    undoLastChange(app);
+
+    expect(listWeekRows()).toEqual(['01-11 Milk (plain)']);
+  });
+
+  it('restores the own title of an occurrence', async () => {
+    const tasks = [buildTask({ title: 'Yoga', seriesId: GYM.id, done: true })];
+    const { app, getItem, saveTodayItem, listWeekRows } = await launchWithData({
+      series: [GYM],
+      tasks,
+    });
+    saveTodayItem({ title: 'Swim' }, 'all');
+    setItemDone(app, getItem(TODAY), false);
+
+    undoLastChange(app);
+
+    expect(listWeekRows()).toEqual(['01-11 Yoga']);
+  });
+});
