@@ -20,7 +20,7 @@ const SYSTEM_VARIANTS = {
   smallLabel: { fontSize: 12, fontWeight: '600' },
   section: { fontSize: 12, fontWeight: '600', letterSpacing: 0.4, textTransform: 'uppercase' },
   chip: { fontSize: 11, fontWeight: '600' },
-  cellCount: { fontSize: 10, fontWeight: '600', lineHeight: 11 },
+  cellCount: { fontSize: 10, fontWeight: '600' },
   cellHoliday: { fontSize: 9, fontWeight: '600', letterSpacing: -0.45 },
 } satisfies Record<string, TextStyle>;
 

@@ -48,11 +48,12 @@ export const DayCell = memo(function DayCell({
   return (
     <Touchable
       testID={isReachable ? `day-cell-${date}` : undefined}
+      accessible={isReachable}
       tabIndex={isReachable ? 0 : -1}
       aria-label={formatAccessibilityLabel({ date, items, holidayNames }, localization)}
       aria-selected={isSelected}
       onPress={() => onSelect(date)}
-      style={[styles.cell, size === 'large' && styles.largeCell]}
+      style={[styles.cell, styles[size]]}
     >
       <DayCellContent
         date={date}
@@ -78,7 +79,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: 2,
-    rowGap: 1,
   },
-  largeCell: { paddingTop: 4 },
+  compact: {},
+  regular: { rowGap: 1 },
+  large: { rowGap: 2, paddingTop: 4 },
 });

@@ -76,7 +76,7 @@ export function DayCellContent(props: DayCellContentProps) {
         />
       ))}
       {openCount > 0 && (
-        <Text variant="cellCount" color="secondaryText" isInFixedShape>
+        <Text variant="cellCount" color="secondaryText" isInFixedShape style={styles.count}>
           {openCount}
         </Text>
       )}
@@ -102,14 +102,16 @@ export function DayCellContent(props: DayCellContentProps) {
 const getDotStyle = memoize(
   (backgroundColor: string) =>
     StyleSheet.create({
-      dot: { width: 5, height: 5, marginVertical: 3, borderRadius: 2.5, backgroundColor },
+      dot: { width: 5, height: 5, marginVertical: 2.5, borderRadius: 2.5, backgroundColor },
     }).dot,
 );
 
+// No text has a `lineHeight`: Android scales that beyond `maxFontSizeMultiplier`.
 const useStyles = createStylesHook((colors) => ({
-  line: { width: '100%', textAlign: 'center' },
-  number: { lineHeight: 20, marginVertical: 4 },
-  compactNumber: { lineHeight: 18, marginVertical: 3 },
+  line: { width: '100%', textAlign: 'center', includeFontPadding: false },
+  number: { marginVertical: 4.5 },
+  compactNumber: { marginVertical: 3 },
+  count: { marginVertical: -1, includeFontPadding: false },
   discLine: { width: '100%', alignItems: 'center' },
   // Sized by the number's line, so it follows the text scale.
   disc: {
@@ -123,10 +125,9 @@ const useStyles = createStylesHook((colors) => ({
   todayDisc: { backgroundColor: colors.accent },
   doneDot: { opacity: 0.4 },
   titleChip: {
-    flexBasis: '100%',
+    width: '100%',
     flexShrink: 1,
     height: TITLE_CHIP_HEIGHT - 2,
-    marginTop: 1,
     marginHorizontal: 2,
     paddingHorizontal: 5,
     borderRadius: 5,

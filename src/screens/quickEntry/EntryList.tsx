@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { TaskRow } from '@/components/TaskRow';
@@ -15,8 +15,10 @@ import { MAX_TEXT_SCALE } from '@/theme/typography';
 /** A known row height lets the list jump to its end without rendering the rows before it. */
 function useRowHeight(): number {
   const { lineHeight = 0 } = useTheme().typography.task;
-  const textHeight = lineHeight * Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
-  return Math.max(MIN_TOUCH_SIZE, textHeight + SPACING.md) + ROW_GAP;
+  const { fontScale } = useWindowDimensions();
+  // Android applies `maxFontSizeMultiplier` to the font size, but not to the line height.
+  const lineScale = Platform.OS === 'android' ? fontScale : Math.min(fontScale, MAX_TEXT_SCALE);
+  return Math.max(MIN_TOUCH_SIZE, lineHeight * lineScale + SPACING.md) + ROW_GAP;
 }
 
 /** The checklist of `date`, scrolled to its newest row. */
