@@ -35,18 +35,20 @@ function getPageKey(pageIndex: number): number {
   return pageIndex % MAX_PAGE_COUNT;
 }
 
-function listPageIndexes(currentIndex: number, centerIndex: number | null): number[] {
-  if (centerIndex === null) return [currentIndex];
-  const pageIndexes = [currentIndex, centerIndex - 1, centerIndex, centerIndex + 1];
-  // Ordered by key, so that React never moves a mounted page.
+/** Keeps the first page of each key. Ordered by key, so that React never moves a mounted page. */
+function arrangePages(pageIndexes: number[]): number[] {
   return uniqBy(pageIndexes, getPageKey).sort(
     (first, second) => getPageKey(first) - getPageKey(second),
   );
 }
 
+function listPagesAround(pageIndex: number): number[] {
+  return arrangePages([pageIndex - 1, pageIndex, pageIndex + 1]);
+}
+
 /**
  * Fills its parent with pages that follow a horizontal drag. It mounts the current page first and
- * the adjacent pages once it is at rest, so that a swipe has nothing left to render.
+ * the adjacent pages once it is at rest, so that a swipe shows them without a delay.
  */
 export function Pager({ index, minIndex, maxIndex, onChange, renderPage }: PagerProps) {
   // Until the first layout, the window's width keeps the adjacent pages out of view.
@@ -55,21 +57,22 @@ export function Pager({ index, minIndex, maxIndex, onChange, renderPage }: Pager
   /** The fractional page index during a swipe; null at rest. */
   const position = useSharedValue<number | null>(null);
   const [isSwiping, setIsSwiping] = useState(false);
-  /** The page whose adjacent pages are mounted. */
-  const [centerIndex, setCenterIndex] = useState<number | null>(null);
+  const [mountedIndexes, setMountedIndexes] = useState([index]);
+
+  if (!mountedIndexes.includes(index)) setMountedIndexes(arrangePages([index, ...mountedIndexes]));
 
   useEffect(() => {
     if (isSwiping) return;
     // Cleared only after React has committed the new `index`, so the old page never shows again.
     position.set(null);
-    const preloadPages = () => startTransition(() => setCenterIndex(index));
+    const preloadPages = () => startTransition(() => setMountedIndexes(listPagesAround(index)));
     const timeoutId = setTimeout(preloadPages, PRELOAD_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [isSwiping, index, position]);
 
   function handleSwipeStart(startIndex: number) {
     setIsSwiping(true);
-    setCenterIndex(startIndex);
+    setMountedIndexes(listPagesAround(startIndex));
   }
 
   /** Limits a swipe to the pages that are mounted and exist. */
@@ -103,7 +106,7 @@ export function Pager({ index, minIndex, maxIndex, onChange, renderPage }: Pager
       );
     });
 
-  const pageIndexes = listPageIndexes(index, centerIndex).filter(
+  const pageIndexes = mountedIndexes.filter(
     (pageIndex) => pageIndex >= minIndex && pageIndex <= maxIndex,
   );
 
