@@ -15,6 +15,7 @@ interface CategoryNameFieldProps {
   color: string;
   errorMessage: string | null;
   autoFocus: boolean;
+  onFocus?: () => void;
   onChangeText: (name: string) => void;
   onSubmitEditing: () => void;
   trailing?: ReactNode;

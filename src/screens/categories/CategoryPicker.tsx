@@ -5,7 +5,7 @@ import { CategoryDot } from '@/components/CategoryDot';
 import { RowDivider } from '@/components/GroupedList';
 import { ListRow } from '@/components/ListRow';
 import { OptionRow } from '@/components/OptionRow';
-import { useApp, useAppState } from '@/hooks/useApp';
+import { useAppState } from '@/hooks/useApp';
 import { useLocalization } from '@/hooks/useLocalization';
 import { hasReachedCategoryLimit, MAX_CATEGORY_COUNT } from '@/lib/categories/categoryRules';
 import type { Category } from '@/lib/model/types';
@@ -24,13 +24,13 @@ export interface CategoryPickerProps {
 
 /** For use inside a sheet: it shrinks to the available height and leaves the keyboard open. */
 export function CategoryPicker({ value, onChange }: CategoryPickerProps) {
-  const app = useApp();
   const { t } = useLocalization();
   const styles = useStyles();
   const categories = useAppState((state) => state.data.categories);
   const listRef = useRef<FlatList<Category | null>>(null);
-  const [isResumingDraft] = useState(app.store.getState().categoryNameDraft.trim() !== '');
-  const [isCreating, setIsCreating] = useState(isResumingDraft);
+  const hasDraft = useAppState((state) => state.categoryNameDraft.trim() !== '');
+  /** False for a kept draft until its field has had the focus. */
+  const [isCreating, setIsCreating] = useState(false);
 
   function selectCreatedCategory(categoryId: string) {
     onChange(categoryId);
@@ -49,8 +49,14 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps) {
       const description = t('categories.limitReached', { maxCount: MAX_CATEGORY_COUNT });
       return <ListRow icon="information-circle-outline" label={label} description={description} />;
     }
-    if (isCreating) {
-      return <NewCategoryField autoFocus={!isResumingDraft} onCreate={selectCreatedCategory} />;
+    if (isCreating || hasDraft) {
+      return (
+        <NewCategoryField
+          autoFocus={isCreating}
+          onFocus={() => setIsCreating(true)}
+          onCreate={selectCreatedCategory}
+        />
+      );
     }
     return <ListRow icon="add" label={label} onPress={() => setIsCreating(true)} />;
   }

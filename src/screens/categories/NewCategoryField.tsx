@@ -9,11 +9,12 @@ import { useCategoryName } from './useCategoryName';
 
 interface NewCategoryFieldProps {
   autoFocus: boolean;
+  onFocus: () => void;
   onCreate: (id: string) => void;
 }
 
 /** Creates a category from a name alone, with the suggested color. Resumes `categoryNameDraft`. */
-export function NewCategoryField({ autoFocus, onCreate }: NewCategoryFieldProps) {
+export function NewCategoryField({ autoFocus, onFocus, onCreate }: NewCategoryFieldProps) {
   const app = useApp();
   const { t } = useLocalization();
   const color = useAppState((state) => suggestCategoryColor(state.data.categories));
@@ -37,6 +38,7 @@ export function NewCategoryField({ autoFocus, onCreate }: NewCategoryFieldProps)
   return (
     <CategoryNameField
       autoFocus={autoFocus}
+      onFocus={onFocus}
       value={name}
       color={color}
       errorMessage={errorMessage}
