@@ -10,7 +10,7 @@ import type { PreRestoreCopy } from '@/storage/commits';
 
 import type { AppContext } from '../appContext';
 import type { AppState } from '../appState';
-import { waitUntilUnlocked } from '../lock/lockActions';
+import { waitUntilActiveAndUnlocked } from '../lock/lockActions';
 import { CANCELLED, catchFailure, SUCCEEDED, type BackupResult } from './backupResult';
 import { selectIsUneditedRestore } from './backupState';
 import { runAuthorized } from './cloudBackups';
@@ -39,7 +39,9 @@ export function readCloudBackup(
 /** The picker stays above the lock screen, so its result is withheld until the unlock. */
 export function pickBackupFile(app: AppContext): Promise<BackupResult<PickedFile>> {
   return catchFailure<PickedFile>('fileTransfer', async () => {
-    const file = await app.services.fileTransfer.pickFile().finally(() => waitUntilUnlocked(app));
+    const file = await app.services.fileTransfer
+      .pickFile()
+      .finally(() => waitUntilActiveAndUnlocked(app));
     return file ? { status: 'succeeded', value: file } : CANCELLED;
   });
 }

@@ -15,8 +15,7 @@ export function unlockApp(app: AppContext): void {
   updateLockState(app, { isLocked: false, isContentMounted: true });
 }
 
-/** Resolves when the app is active and unlocked, which can be at once. */
-export function waitUntilUnlocked({ store }: AppContext): Promise<void> {
+export function waitUntilActiveAndUnlocked({ store }: AppContext): Promise<void> {
   if (selectIsActiveAndUnlocked(store.getState())) return Promise.resolve();
   return new Promise((resolve) => {
     const unsubscribe = store.subscribe((state) => {
