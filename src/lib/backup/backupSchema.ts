@@ -49,13 +49,18 @@ const sortOrder = z
 const localeCode = z.string().normalize('NFKC').trim();
 const date = z.iso.date().refine(isSupportedDate, 'Date is outside the supported years');
 /** Also accepts RFC 3339's space in place of `T`, and ISO 8601's `+0900`. */
-const timestamp = z
+const convertedTimestamp = z
   .string()
   .overwrite((text) => text.replace(' ', 'T').replace(OFFSET_WITHOUT_COLON, '$1:$2'))
   .pipe(z.iso.datetime({ offset: true }))
   .transform((text) => new Date(text).toISOString())
   // An offset can move the year outside 0000 to 9999, which would make every later backup unreadable.
   .pipe(z.iso.datetime());
+/** The app's own format needs no conversion, which makes validating a task twice as slow. */
+const timestamp = z.union([
+  z.iso.datetime({ precision: z.TimePrecision.Millisecond }),
+  convertedTimestamp,
+]);
 
 const contentFields = {
   title: createTruncatedText(MAX_TITLE_LENGTH),
