@@ -32,6 +32,7 @@ function formatAccessibilityLabel(
   return labelParts.join(', ');
 }
 
+/** Passes each prop by name: a spread would re-render the content when only `isReachable` changes. */
 export const DayCell = memo(function DayCell({
   date,
   items,

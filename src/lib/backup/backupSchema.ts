@@ -56,7 +56,7 @@ const convertedTimestamp = z
   .transform((text) => new Date(text).toISOString())
   // An offset can move the year outside 0000 to 9999, which would make every later backup unreadable.
   .pipe(z.iso.datetime());
-/** The app's own format needs no conversion, which makes validating a task twice as slow. */
+/** Conversion doubles the time to validate a task, so the app's own format skips it. */
 const timestamp = z.union([
   z.iso.datetime({ precision: z.TimePrecision.Millisecond }),
   convertedTimestamp,
